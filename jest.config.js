@@ -30,6 +30,7 @@ module.exports = {
         ...aliases,
         '^\\./ExpoSQLite$': '<rootDir>/testing/sqlite.ts',
         SQLiteDevToolsClient$: '<rootDir>/testing/sqliteDevTools.ts',
+        '^@dr.pogodin/react-native-fs$': '<rootDir>/testing/nativeFs.ts',
       },
       transformIgnorePatterns: [
         'node_modules/(?!(.*react-native|.*expo|@react-navigation|standard-navigation|@bugsnag|nanoid|p-limit|yocto-queue|flatbush|flatqueue))',

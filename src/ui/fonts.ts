@@ -1,0 +1,12 @@
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
+
+export const FONT_FILES = { Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold };
+
+/** Each weight is a family of its own: set one of these as `fontFamily`, never a `fontWeight`. */
+export const FONT = {
+  regular: 'Figtree_400Regular',
+  medium: 'Figtree_600SemiBold',
+  bold: 'Figtree_700Bold',
+} satisfies Record<string, keyof typeof FONT_FILES>;
