@@ -1,0 +1,20 @@
+import { METRES_PER_DEGREE, metresPerDegreeEast } from '../geo/measure';
+import type { LatLon } from '../model';
+
+/** Metres east and north of an origin. */
+export interface Xy {
+  x: number;
+  y: number;
+}
+
+/** Lays the ground around `origin` flat, also across the 180th meridian. */
+export function flattener(origin: LatLon): (point: LatLon) => Xy {
+  const eastScale = metresPerDegreeEast(origin.lat);
+  return ({ lat, lon }) => {
+    const turn = lon - origin.lon;
+    return {
+      x: (turn - 360 * Math.round(turn / 360)) * eastScale,
+      y: (lat - origin.lat) * METRES_PER_DEGREE,
+    };
+  };
+}
