@@ -2,7 +2,7 @@
 
 /** Lives on `globalThis`, so that it outlives `jest.resetModules()` as a disk outlives a process. */
 const storage = (globalThis.sqliteStorage ??= {
-  engine: require('sql.js/dist/sql-asm-memory-growth.js')(),
+  engine: require('sql.js/dist/sql-wasm-inline.js')(),
   files: new Map(),
   full: false,
   beforeCall: null,

@@ -1,7 +1,7 @@
 import { messageOf, Refusal } from '@core/refusal';
 import { create } from 'zustand';
 
-/** The one short message on show at the foot of the screen. */
+/** The one short message on show. */
 export const useNotice = create<{ notice: { text: string } | null }>(() => ({ notice: null }));
 
 export function notify(text: string): void {

@@ -1,0 +1,4 @@
+export { AppShell as default } from '@features/shell/AppShell';
+
+// A screen opened by a link or a reminder still has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };

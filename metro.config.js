@@ -1,0 +1,7 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('wasm', 'walkarea');
+config.resolver.blockList = [config.resolver.blockList, /[\\/]\.cache[\\/]preview[\\/]/].flat();
+
+module.exports = config;

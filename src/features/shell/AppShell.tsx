@@ -1,0 +1,71 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { messageOf } from '@core/refusal';
+import { launch } from '@state/launch';
+import { ActionButton } from '@ui/ActionButton';
+import { EmptyState } from '@ui/EmptyState';
+import { FONT_FILES } from '@ui/fonts';
+import { THEMES } from '@ui/theme';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { NoticeBar } from './NoticeBar';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Themes the app, and holds the splash screen until the fonts and the stored data are ready. */
+export function AppShell(): ReactElement | null {
+  const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...MaterialCommunityIcons.font });
+  const [outcome, setOutcome] = useState<{ failure?: string }>();
+  const open = useCallback(() => {
+    launch().then(
+      () => setOutcome({}),
+      (error: unknown) => setOutcome({ failure: messageOf(error) }),
+    );
+  }, []);
+  useEffect(open, [open]);
+
+  const ready = outcome !== undefined && (fontsLoaded || fontError !== null);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  if (!ready) return null;
+
+  const ground = { backgroundColor: theme.colors.background };
+  return (
+    <GestureHandlerRootView style={[styles.desk, { backgroundColor: theme.colors.surfaceVariant }]}>
+      <View style={[styles.column, ground]}>
+        <PaperProvider theme={theme}>
+          {outcome.failure === undefined ? (
+            <Stack screenOptions={{ headerShown: false, contentStyle: ground }} />
+          ) : (
+            <EmptyState
+              icon="database-alert-outline"
+              title="Your walks could not be opened"
+              text={`${outcome.failure} Nothing has been changed or deleted.`}
+            >
+              <ActionButton onPress={open}>Try again</ActionButton>
+            </EmptyState>
+          )}
+          <NoticeBar />
+        </PaperProvider>
+      </View>
+      <StatusBar style="auto" />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  desk: { flex: 1, alignItems: 'center' },
+  // The browser preview stands in a column as wide as a large phone.
+  column: {
+    flex: 1,
+    width: '100%',
+    ...Platform.select({ web: { maxWidth: 430, overflow: 'hidden' } }),
+  },
+});
