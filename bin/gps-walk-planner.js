@@ -1,3 +1,3 @@
 #!/usr/bin/env node
-require('tsx/cjs');
-require('../tools/cli.ts');
+// tsx runs the TypeScript sources as they are, so there is no build step.
+import('tsx').then(() => require('../tools/cli.ts'));

@@ -9,13 +9,27 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { NoticeBar } from './NoticeBar';
 
 void SplashScreen.preventAutoHideAsync();
+
+// Paper's own icon is an image without a name to a browser's screen reader.
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, color, size }) => (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name as keyof typeof MaterialCommunityIcons.glyphMap}
+      color={color}
+      size={size}
+      allowFontScaling={false}
+      selectable={false}
+    />
+  ),
+};
 
 /** Themes the app, and holds the splash screen until the fonts and the stored data are ready. */
 export function AppShell(): ReactElement | null {
@@ -40,7 +54,7 @@ export function AppShell(): ReactElement | null {
   return (
     <GestureHandlerRootView style={[styles.desk, { backgroundColor: theme.colors.surfaceVariant }]}>
       <View style={[styles.column, ground]}>
-        <PaperProvider theme={theme}>
+        <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
           {outcome.failure === undefined ? (
             <Stack screenOptions={{ headerShown: false, contentStyle: ground }} />
           ) : (
