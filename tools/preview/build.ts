@@ -12,7 +12,13 @@ export const PACKED_SITE = join(ROOT, 'dist');
 
 const BUILDS = join(ROOT, '.cache', 'preview');
 const SOURCE_FOLDERS = ['app', 'areas', 'assets', 'map-page', 'src'];
-const SOURCE_FILES = ['app.config.ts', 'index.ts', 'metro.config.js', 'package-lock.json'];
+const SOURCE_FILES = [
+  'app.config.ts',
+  'index.ts',
+  'metro.config.js',
+  'package-lock.json',
+  'tools/mapPage.js',
+];
 const KEPT_MS = 60 * 60 * 1000;
 
 function fingerprint(): string {

@@ -67,7 +67,19 @@ export interface MapPadding {
 
 export type TileSource = 'detail' | 'overview';
 
-export type MapInk = LineLook | 'casing' | 'start' | 'stop' | 'walker' | 'selection';
+export const MAP_INKS = [
+  ...LINE_LOOKS,
+  'onLoop0',
+  'onLoop1',
+  'onLoop2',
+  'casing',
+  'card',
+  'ink',
+  'start',
+  'place',
+  'walker',
+] as const;
+export type MapInk = (typeof MAP_INKS)[number];
 
 export interface MapTheme {
   dark: boolean;
@@ -79,11 +91,13 @@ export interface MapTheme {
 export interface Scene {
   theme: MapTheme;
   padding: MapPadding;
-  /** Rings around the ground that has stored data. */
-  coverage: readonly (readonly LatLon[])[];
+  /** Rings around the ground that has stored data, or null until they are known. */
+  coverage: readonly (readonly LatLon[])[] | null;
   shapes: readonly MapShape[];
   lines: readonly MapLine[];
   markers: readonly MapMarker[];
   walker: MapWalker | null;
   selection: Bbox | null;
+  /** Taps mean something here, so a double tap must not also zoom. */
+  takesTaps: boolean;
 }
