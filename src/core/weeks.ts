@@ -1,5 +1,4 @@
 import { addWeeks, startOfWeek } from 'date-fns';
-
 import type { Settings } from './model';
 
 /** From `start` up to but not including `end`. A clock change makes it an hour longer or shorter. */
