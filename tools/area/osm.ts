@@ -1,5 +1,6 @@
 import osmToGeoJson from 'osm2geojson-lite/json';
 
+import type { Bbox } from '../../src/core/model';
 import { Refusal } from '../../src/core/refusal';
 import { type Element, type Member, readElements, type Tags } from './pbf';
 
@@ -39,6 +40,8 @@ export interface Extract {
   ways: OsmWay[];
   /** Closed ways that stand for an area, then multipolygon and boundary relations. */
   polygons: OsmPolygon[];
+  /** The box that the file says it was cut to. */
+  bounds?: Bbox;
 }
 
 /** About forty times Camden. Past this the builder would outgrow Node's default heap. */
@@ -116,6 +119,7 @@ async function collect(file: string) {
   const nodes = new Map<number, OsmNode>();
   const ways = new Map<number, RawWay>();
   const relations = new Map<number, RawRelation>();
+  let bounds: Bbox | undefined;
   await readElements(file, (element) => {
     if (element.type === 'node') {
       const { id, lat, lon, tags } = element;
@@ -129,8 +133,12 @@ async function collect(file: string) {
     else if (element.type === 'relation') relations.set(element.id, element);
     else if (element.required_features.includes('HistoricalInformation'))
       throw new Refusal('it holds edit history, not one state of the map');
+    else if (element.bbox) {
+      const { left, bottom, right, top } = element.bbox;
+      if (left < right && bottom < top) bounds = [left / 1e9, bottom / 1e9, right / 1e9, top / 1e9];
+    }
   });
-  return { positions, nodes, ways, relations };
+  return { positions, nodes, ways, relations, bounds };
 }
 
 export async function readExtract(file: string): Promise<Extract> {
@@ -151,5 +159,5 @@ export async function readExtract(file: string): Promise<Extract> {
     const parts = assemble(members, runsOf);
     if (parts.length > 0) polygons.push({ source: 'relation', id, tags, parts });
   }
-  return { nodes: [...raw.nodes.values()].sort(byId), ways, polygons };
+  return { nodes: [...raw.nodes.values()].sort(byId), ways, polygons, bounds: raw.bounds };
 }

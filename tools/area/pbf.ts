@@ -17,7 +17,9 @@ export type Element =
   | { type: 'node'; id: number; lat: number; lon: number; tags?: Tags }
   | { type: 'way'; id: number; refs: number[]; tags?: Tags }
   | { type: 'relation'; id: number; members: Member[]; tags?: Tags }
-  | { type?: undefined; required_features: string[] };
+  | { type?: undefined; required_features: string[]; bbox: Nanodegrees | null };
+
+type Nanodegrees = Record<'left' | 'bottom' | 'right' | 'top', number>;
 
 /** Every PBF file opens with a four-byte length and then a header of this type. */
 const SIGNATURE = '\n\tOSMHeader';

@@ -4,7 +4,7 @@ import { basename } from 'node:path';
 import { unzipSync } from 'fflate';
 import { fromArrayBuffer } from 'geotiff';
 
-import { type HeightAt, sampleHeights } from '../../src/core/area/heights';
+import { firstHeightOf, type HeightAt, sampleHeights } from '../../src/core/area/heights';
 import { Refusal } from '../../src/core/refusal';
 
 export type { HeightAt };
@@ -111,15 +111,4 @@ async function readRasters(file: string): Promise<Raster[]> {
 /** Reads a GeoTIFF in degrees, or SRTM tiles, zipped or not. */
 export async function readTerrain(file: string): Promise<HeightAt> {
   return firstHeightOf((await readRasters(file)).map(samplerOf));
-}
-
-/** Where sources overlap, the earliest that has a value wins. */
-export function firstHeightOf(sources: HeightAt[]): HeightAt {
-  return (point) => {
-    for (const source of sources) {
-      const height = source(point);
-      if (height !== null) return height;
-    }
-    return null;
-  };
 }

@@ -61,3 +61,8 @@ export function cellOfTile(z: number, x: number, y: number): Cell {
 export function cellKey({ x, y }: Cell): string {
   return `${x}-${y}`;
 }
+
+export function cellOfKey(key: string): Cell {
+  const [x, y] = key.split('-');
+  return { x: Number(x), y: Number(y) };
+}

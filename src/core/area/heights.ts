@@ -32,3 +32,14 @@ export function sampleHeights(
   }
   return sum / weights;
 }
+
+/** Where sources overlap, the earliest that has a value wins. */
+export function firstHeightOf(sources: readonly HeightAt[]): HeightAt {
+  return (point) => {
+    for (const source of sources) {
+      const height = source(point);
+      if (height !== null) return height;
+    }
+    return null;
+  };
+}

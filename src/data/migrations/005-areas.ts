@@ -1,0 +1,13 @@
+// `regions` is the part of the host's index that a ready area holds, as JSON.
+export default `
+CREATE TABLE areas (
+  id TEXT PRIMARY KEY NOT NULL,
+  name TEXT NOT NULL,
+  bbox TEXT NOT NULL,
+  size_bytes INTEGER NOT NULL,
+  status TEXT NOT NULL CHECK (status IN ('queued', 'downloading', 'ready', 'failed')),
+  problem TEXT,
+  downloaded_at TEXT,
+  regions TEXT NOT NULL
+);
+`;
