@@ -24,7 +24,7 @@ export interface Following {
   doubted: boolean;
   guesses: Guess[];
   /** Where the walker was when the guesses were made. */
-  anchor: LatLon | null;
+  anchor: Sighting | null;
   unseenS: number;
   /** The walker has been past the opening, so the course's end is no longer taken for its start. */
   underway: boolean;
@@ -41,7 +41,10 @@ const ON_ROUTE_M = 30;
 const BACK_ON_ROUTE_M = 35;
 const BACK_ON_ROUTE_MS = 2000;
 const SEARCH_M = 65;
-const ARRIVAL_M = 15;
+const ARRIVAL_M = 12;
+/** Someone who stops a little short of the end has arrived, and the receiver is a little out. */
+const STOPPED_SHORT_M = 22;
+const STOPPED_MS = 8000;
 /** Guesses move on in steps longer than the jitter, so that standing tells them nothing. */
 const STRIDE_M = 5;
 const SMOOTHING_S = 2.5;
@@ -114,7 +117,7 @@ function placeAlong(guide: Guide, state: Seen, near: Pass[], seconds: number): v
   const gainedM = guesses[0]!.atM - (state.guesses[0]?.atM ?? Infinity);
   if (gainedM > 0) state.coveredM += Math.min(gainedM, movedM + state.unseenS);
   state.guesses = guesses;
-  state.anchor = { lat: walker.lat, lon: walker.lon };
+  state.anchor = walker;
   state.unseenS = 0;
 }
 
@@ -130,7 +133,7 @@ function skipEnd(guide: Guide, { atM, walker }: Seen): LatLon | undefined {
 
 function judge(guide: Guide, state: Seen, passes: Pass[], fix: Sighting): void {
   const settle = (phase: Phase, target: LatLon | null = null): void => {
-    if (phase !== state.phase) state.swayedSince = null;
+    state.swayedSince = null;
     state.phase = phase;
     state.target = target;
   };
@@ -145,23 +148,21 @@ function judge(guide: Guide, state: Seen, passes: Pass[], fix: Sighting): void {
     return settle('approaching', target);
   }
   const leftM = guide.lengthM - state.atM;
+  const endM = fix.t - state.anchor.t >= STOPPED_MS ? STOPPED_SHORT_M : ARRIVAL_M;
   const isClose = passes.some((pass) => pass.awayM <= ON_ROUTE_M);
-  if (state.phase === 'arrived' ? leftM < endsM(guide) : leftM <= ARRIVAL_M && isClose)
+  if (state.phase === 'arrived' ? leftM < endsM(guide) : leftM <= endM && isClose)
     return settle('arrived');
-  if (isClose && state.phase !== 'offRoute') {
-    state.swayedSince = null;
-    return settle('onRoute');
-  }
+  if (isClose && state.phase !== 'offRoute') return settle('onRoute');
 
   const farSide = isClose ? undefined : skipEnd(guide, state);
   if (farSide) return settle('skipping', farSide);
 
   // The warning goes by the fixes themselves: smoothing would delay it.
   const closest = closestPass(guide, fix);
-  const isOff =
-    state.phase === 'offRoute'
-      ? !hasLasted(closest.awayM <= BACK_ON_ROUTE_M, BACK_ON_ROUTE_MS)
-      : hasLasted(closest.awayM > OFF_ROUTE_M, OFF_ROUTE_MS);
-  if (isOff) settle('offRoute', placeOf(guide, closest));
-  else settle('onRoute');
+  if (state.phase === 'offRoute') {
+    if (hasLasted(closest.awayM <= BACK_ON_ROUTE_M, BACK_ON_ROUTE_MS)) settle('onRoute');
+    else state.target = placeOf(guide, closest);
+  } else if (hasLasted(closest.awayM > OFF_ROUTE_M, OFF_ROUTE_MS)) {
+    settle('offRoute', placeOf(guide, closest));
+  } else if (state.phase === 'arrived') settle('onRoute');
 }

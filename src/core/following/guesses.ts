@@ -24,19 +24,26 @@ const MOST_GUESSES = 6;
 const AGREEMENT_M = 12;
 const HINT_COST_PER_M = 0.02;
 const AWAY_COST_PER_M = 0.1;
-/** Some 60 m of walking the wrong way cost as much as a jump to a leg that runs that way. */
-const BACKWARD_COST_PER_M = 0.2;
+/** Some 70 m of walking the wrong way cost as much as a jump to a leg that runs that way. */
+const BACKWARD_COST_PER_M = 0.3;
+/** Paid each stride by guesses far from the best, so that a faint hint never adds up to a jump. */
+const RIVAL_COST = 0.3;
 /** On joining, the earlier of two passes wins until the walker's direction says otherwise. */
 const LATE_JOIN_COST = 2;
+const JOIN_COST_PER_M = 0.15;
+/** Most walks begin at the start, whatever else passes there. */
+const START_M = 50;
+const START_BONUS = 5;
 const FASTEST_MPS = 2.5;
 /** Moving less than this while unseen looks like standing. */
 const STANDING_M = 15;
 /** Guesses this close along the course, as either side of a turning point, are averaged. */
-const BLEND_M = 70;
+const BLEND_M = 80;
 
 /** Grows ever more slowly, so that a long shortcut is dear but never ruled out. */
 function surprise(unexplainedM: number): number {
-  return 2.5 * Math.log(1 + Math.abs(unexplainedM) / 10);
+  const metres = Math.abs(unexplainedM);
+  return 2.5 * Math.log((1 + metres / 10) * (1 + metres / 100));
 }
 
 function awayCost(awayM: number): number {
@@ -68,7 +75,10 @@ export function firstGuesses(passes: Pass[], lengthM: number): Guess[] {
   return ranked(
     passes.map(({ atM, awayM }) => ({
       atM,
-      cost: awayCost(awayM) + (LATE_JOIN_COST * atM) / lengthM,
+      cost:
+        JOIN_COST_PER_M * awayM +
+        (LATE_JOIN_COST * atM) / lengthM -
+        (atM < START_M ? START_BONUS : 0),
     })),
   );
 }
@@ -79,7 +89,8 @@ export function nextGuesses(guesses: Guess[], passes: Pass[], stride: Stride): G
       let cheapest = Infinity;
       for (const guess of guesses) {
         if (guess.cost >= cheapest) break;
-        cheapest = Math.min(cheapest, guess.cost + strideCost(atM - guess.atM, stride));
+        const rivalry = Math.abs(guess.atM - guesses[0]!.atM) > BLEND_M ? RIVAL_COST : 0;
+        cheapest = Math.min(cheapest, guess.cost + rivalry + strideCost(atM - guess.atM, stride));
       }
       return { atM, cost: cheapest + awayCost(awayM) };
     }),
@@ -92,7 +103,8 @@ export function likeliestM(guesses: Guess[]): number {
   let weights = 0;
   for (const { atM, cost } of guesses) {
     if (Math.abs(atM - bestM) > BLEND_M) continue;
-    const weight = Math.exp(-cost);
+    // The closer two guesses are, the less a receiver can tell them apart.
+    const weight = Math.exp(-cost * ((atM - bestM) / BLEND_M) ** 2);
     total += atM * weight;
     weights += weight;
   }
