@@ -20,7 +20,15 @@ export function insideMap(page: Page): FrameLocator {
 export async function mapReady(page: Page): Promise<View> {
   await expect(theMap(page)).toHaveAttribute('aria-busy', 'false', PATIENCE);
   const still = insideMap(page).locator('body[data-view]');
-  return JSON.parse((await still.getAttribute('data-view', PATIENCE))!) as View;
+  // A card that has just appeared moves the camera a frame or two later.
+  let [before, view] = ['', (await still.getAttribute('data-view', PATIENCE))!];
+  while (view !== before) {
+    await page.evaluate(
+      () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+    );
+    [before, view] = [view, (await still.getAttribute('data-view', PATIENCE))!];
+  }
+  return JSON.parse(view) as View;
 }
 
 /** Where a place is in the browser's window. */

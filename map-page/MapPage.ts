@@ -34,6 +34,8 @@ export class MapPage {
   private readonly overlay: Overlay;
   /** Messages wait here while MapLibre takes in its first style. */
   private early: AppMessage[] | null = [];
+  private touched = false;
+  private aimDue = false;
 
   constructor(
     private readonly container: HTMLElement,
@@ -63,12 +65,16 @@ export class MapPage {
     map.on('styleimagemissing', ({ id }) => paintImage(map, id));
     map.on('webglcontextlost', () => tell({ type: 'lost' }));
     map.on('resize', () => this.aim(false));
-    map.on('movestart', ({ originalEvent }) => originalEvent && tell({ type: 'userMove' }));
+    map.on('movestart', ({ originalEvent }) => {
+      delete document.body.dataset.view;
+      if (originalEvent) tell({ type: 'userMove' });
+    });
     map.on('move', ({ originalEvent }) => {
       if (originalEvent) this.stage.userMovedTo(this.view());
       this.overlay.place(this.view(), this.size(), this.theme);
     });
     map.on('moveend', () => tell({ type: 'rested', ...this.view() }));
+    // Browser tests read this to learn that the map is at rest, and where.
     map.on('idle', () => (document.body.dataset.view = JSON.stringify(this.view())));
     void map.once('load', () => tell({ type: 'drawn' }));
     void map.once('style.load', () => {
@@ -77,6 +83,10 @@ export class MapPage {
       this.hear(early);
     });
     watchTouches(map, {
+      touching: (down) => {
+        this.touched = down;
+        if (!down && this.aimDue) this.aim(true);
+      },
       tap: (pixel) => {
         const at = placeAt(pixel, this.view(), this.size());
         tell({ type: 'press', at, lineId: this.stage.drawing.lineAt(at, this.view()) });
@@ -89,6 +99,7 @@ export class MapPage {
   hear(messages: AppMessage[]): void {
     if (this.early) return void (this.early = this.early.concat(messages));
     const { stage, overlay, map } = this;
+    const hadCoverage = stage.coverage !== null;
     const redraw = stage.apply(messages);
     const told = (...types: AppMessage['type'][]): boolean =>
       messages.some(({ type }) => types.includes(type));
@@ -101,7 +112,9 @@ export class MapPage {
         void this.source('areas').setData(collection(areaFeatures(stage.coverage, stage.shapes)));
       }
     }
-    if (told('tilesChanged')) for (const id of ['detail', 'overview']) map.refreshTiles(id);
+    if (told('tilesChanged') || (hadCoverage && told('coverage'))) {
+      for (const id of ['detail', 'overview']) map.refreshTiles(id);
+    }
     if (told('takesTaps')) map.doubleClickZoom[stage.takesTaps ? 'disable' : 'enable']();
     if (told('theme', 'markers')) {
       overlay.setPins(
@@ -155,6 +168,9 @@ export class MapPage {
   }
 
   private aim(glide: boolean): void {
+    // Moving the camera cancels a gesture that has only just begun.
+    this.aimDue = this.touched;
+    if (this.touched) return;
     const size = this.size();
     const view = this.stage.wantedView(size);
     if (!view) return;
@@ -162,7 +178,6 @@ export class MapPage {
     // Gliding from far away would only fetch the tiles in between.
     const near = Math.abs(x / size.width - 0.5) < 2 && Math.abs(y / size.height - 0.5) < 2;
     const duration = glide && near ? GLIDE_MS : 0;
-    delete document.body.dataset.view;
     this.map.easeTo({ center: view.centre, zoom: view.zoom, duration });
   }
 

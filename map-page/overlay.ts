@@ -72,6 +72,7 @@ export class Overlay {
     for (const name of ['ink', 'card', 'walker', 'start'] as const) {
       style.setProperty(`--${name}`, inks[name]);
     }
+    style.setProperty('--tint', `${inks.start}24`);
     style.setProperty('--wash', `${inks.card}CC`);
   }
 

@@ -87,7 +87,7 @@ body,
 
 .frame {
   border: 2.5px solid var(--start);
-  box-shadow: 0 0 0 100vmax #0003;
+  background: var(--tint);
 }
 
 .handle {

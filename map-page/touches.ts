@@ -6,6 +6,8 @@ const HOLD_MS = 500;
 const STILL_DP = 8;
 
 interface TouchListener {
+  /** Whether a finger is on the map. */
+  touching(down: boolean): void;
   tap(pixel: Pixel): void;
   hold(pixel: Pixel): void;
   /** Returns a function to take over the drag that starts here, or null to leave it to the map. */
@@ -45,11 +47,13 @@ export function watchTouches(map: MapLibre, listener: TouchListener): void {
   // Unlike mouse events, pointer events are not repeated after a touch.
   const canvas = map.getCanvas();
   canvas.addEventListener('pointerdown', ({ pointerId }) => {
+    listener.touching(true);
     delete dataset.held;
     canvas.setPointerCapture(pointerId);
   });
   canvas.addEventListener('pointermove', ({ clientX: x, clientY: y }) => slide({ x, y }));
   for (const end of ['pointerup', 'pointercancel', 'mouseup']) window.addEventListener(end, lift);
+  canvas.addEventListener('lostpointercapture', () => listener.touching(false));
   canvas.addEventListener('contextmenu', (event) => event.preventDefault());
   map.on('click', ({ point }) => {
     if (!('held' in dataset)) listener.tap(point);

@@ -3,7 +3,7 @@ import type { ExpressionSpecification } from 'maplibre-gl';
 import type { LabelKind, LandKind, WayKind } from '../../src/core/map/tileSchema';
 
 export type Expression = ExpressionSpecification;
-type Kind = LandKind | WayKind | LabelKind | 'river' | 'coast';
+type Kind = LandKind | WayKind | LabelKind | 'river' | 'shadow';
 
 /** A value for each of some zooms, and between them a curve that suits widths on the ground. */
 export function byZoom(...stops: [zoom: number, value: number | Expression][]): Expression {

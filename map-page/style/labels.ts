@@ -97,6 +97,7 @@ export function labelLayers(shade: Shade, units: Units): BaseLayer[] {
       {
         ...along,
         'text-size': byZoom([15, 10], [19, 13]),
+        'text-offset': [0, -0.8],
       },
       15.5,
     ),

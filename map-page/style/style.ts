@@ -52,7 +52,7 @@ function areaLayers(shade: Shade, { inks }: MapTheme): LayerSpecification[] {
       id: 'stored',
       type: 'fill',
       ...of('stored'),
-      paint: { 'fill-color': inks.start, 'fill-opacity': 0.2 },
+      paint: { 'fill-color': inks.start, 'fill-opacity': 0.14 },
     },
     {
       id: 'offered',
@@ -96,7 +96,14 @@ export function mapStyle(
 ): StyleSpecification {
   const shade = theme.dark ? 'dark' : 'light';
   const tones = TONES[shade];
-  const base = [...terrainLayers(tones), ...wayLayers(tones), ...labelLayers(shade, theme.units)];
+  const base = [...terrainLayers(tones), ...wayLayers(tones)];
+  const labels = labelLayers(shade, theme.units);
+  const detailZoom = TILE_ZOOMS.detail.min;
+  const hiddenByDetail = from('overview', labels).map((layer) => ({
+    ...layer,
+    id: `${layer.id}-under`,
+    minzoom: detailZoom,
+  }));
   return {
     version: 8,
     transition: { duration: 0 },
@@ -109,8 +116,11 @@ export function mapStyle(
     layers: [
       { id: 'paper', type: 'background', paint: { 'background-color': tones.ground } },
       ...from('overview', base),
+      ...hiddenByDetail,
       ...from('detail', base),
       ...areaLayers(shade, theme),
+      ...from('overview', labels).map((layer) => ({ ...layer, maxzoom: detailZoom })),
+      ...from('detail', labels),
       ...lineLayers('under'),
       {
         id: 'dotted',

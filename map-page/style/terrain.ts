@@ -35,36 +35,6 @@ export function terrainLayers(tones: Tones): BaseLayer[] {
       paint: { 'line-color': tones.parkEdge, 'line-width': byZoom([13, 0.4], [18, 1.4]) },
     },
     {
-      id: 'contour',
-      type: 'line',
-      'source-layer': 'contour',
-      minzoom: 13,
-      paint: {
-        'line-color': tones.contour,
-        'line-width': byZoom(
-          [13, ['case', ['has', 'index'], 0.8, 0.5]],
-          [18, ['case', ['has', 'index'], 1.5, 0.9]],
-        ),
-        'line-opacity': ['case', ['has', 'index'], 0.3, 0.2],
-      },
-    },
-    {
-      id: 'stream',
-      type: 'line',
-      'source-layer': 'stream',
-      layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: {
-        'line-color': tones.shore,
-        'line-width': byZoom([10, byKind({ river: 1 }, 0.4)], [18, byKind({ river: 8 }, 2.5)]),
-      },
-    },
-    {
-      id: 'water',
-      type: 'fill',
-      'source-layer': 'water',
-      paint: { 'fill-color': tones.water, 'fill-outline-color': tones.shore },
-    },
-    {
       id: 'building',
       type: 'fill',
       'source-layer': 'building',
@@ -76,7 +46,7 @@ export function terrainLayers(tones: Tones): BaseLayer[] {
           ['linear'],
           ['zoom'],
           14.5,
-          tones.building,
+          'transparent',
           16.5,
           tones.buildingEdge,
         ],

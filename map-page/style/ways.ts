@@ -103,14 +103,14 @@ export function wayLayers(tones: Tones): BaseLayer[] {
       isKind('path'),
       {
         'line-color': tones.path,
-        'line-width': byZoom([12, 0.3], [14, 0.75], [16, 1.3], [19, 3.2]),
+        'line-width': byZoom([12, 0.15], [13, 0.6], [14, 0.8], [16, 1.3], [19, 3.2]),
         'line-opacity': FADED,
       },
       { layout: ROUND },
     ),
     line('trail', isKind('trail'), {
       'line-color': tones.path,
-      'line-width': byZoom([12, 0.3], [14, 0.75], [16, 1.2], [19, 2.8]),
+      'line-width': byZoom([12, 0.15], [13, 0.6], [14, 0.8], [16, 1.2], [19, 2.8]),
       'line-dasharray': [3, 2],
       'line-opacity': FADED,
     }),

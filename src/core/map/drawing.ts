@@ -1,5 +1,6 @@
 import { distancesAlong, pointAlong } from '../geo/line';
 import { metresBetween } from '../geo/measure';
+import { shareNearest } from '../geo/segment';
 import type { LatLon } from '../model';
 import type { AppMessage } from './messages';
 import { BlockedLine, type Piece } from './pieces';
@@ -109,7 +110,6 @@ function evenlyAlong(points: readonly LatLon[]): LatLon[] {
 
 function gapToSegment(point: Pixel, from: Pixel, to: Pixel): number {
   const [dx, dy] = [to.x - from.x, to.y - from.y];
-  const along = ((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy || 1);
-  const share = Math.min(1, Math.max(0, along));
+  const share = shareNearest(from.x - point.x, from.y - point.y, dx, dy);
   return Math.hypot(from.x + share * dx - point.x, from.y + share * dy - point.y);
 }

@@ -8,7 +8,7 @@ import type { LineLook, MapInk, MapTheme } from './scene';
 export const CREDIT = '© OpenStreetMap contributors';
 export const GRID_DP = 48;
 export const CASING_DP = 1.4;
-export const ARROW_SPACING_DP = 72;
+export const ARROW_SPACING_DP = 64;
 /** A chevron pointing east, inside a square of `ARROW_DP`. */
 export const ARROW_PATH = 'M6.5 4.2L11.3 9L6.5 13.8';
 export const ARROW_DP = 18;

@@ -5,6 +5,7 @@ export const TILE_ZOOMS = { overview: { min: 8, max: 12 }, detail: { min: 13, ma
 export type TileLayer =
   | 'ground'
   | 'land'
+  | 'relief'
   | 'contour'
   | 'water'
   | 'stream'

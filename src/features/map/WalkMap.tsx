@@ -116,7 +116,7 @@ export function WalkMap({ ref, label = 'Map', ...props }: WalkMapProps): ReactEl
     };
     link.show(scene, camera ?? null, watched);
   });
-  useEffect(() => link.reloadTiles(), [link, coverage, readOverviewTile]);
+  useEffect(() => link.reloadTiles(), [link, readOverviewTile]);
   useImperativeHandle(
     ref,
     () => ({ setCursor: (at) => link.setCursor(at), moveCamera: (to) => link.moveCamera(to) }),

@@ -1,12 +1,21 @@
-import { type Cell, CELL_ZOOM, cellKey, cellsTouching } from '../../../src/core/area/grid';
+import {
+  type Cell,
+  CELL_ZOOM,
+  cellKey,
+  cellsTouching,
+  positionOf,
+} from '../../../src/core/area/grid';
 import type { HeightAt } from '../../../src/core/area/heights';
 import { bboxOf } from '../../../src/core/geo/bounds';
 import { TILE_ZOOMS } from '../../../src/core/map/tileSchema';
 import type { Extract } from '../osm';
 import { contourFeatures } from './contours';
 import { cutTiles, type Tile, type TileAddress } from './cut';
+import { sampleGrid } from './heightGrid';
 import { lineFeatures } from './lines';
 import { pointFeatures } from './points';
+import { reliefFeatures } from './relief';
+import { seaFeatures } from './sea';
 import { surfaceFeatures } from './surfaces';
 
 export type { Tile };
@@ -46,9 +55,18 @@ export function buildTiles(
   heightAt: HeightAt,
 ): { detail: Tile[]; overview: Tile[] } {
   const cells = cellsWithWays(extract);
+  const grids = cells.map((cell) => sampleGrid(cell, heightAt));
+  const corners = cells.flatMap(({ x, y }) =>
+    [
+      { x, y },
+      { x: x + 1, y: y + 1 },
+    ].map(positionOf),
+  );
   const features = [
+    ...seaFeatures(extract, bboxOf(corners)),
     ...surfaceFeatures(extract.polygons),
-    ...contourFeatures(cells, heightAt),
+    ...grids.flatMap(reliefFeatures),
+    ...contourFeatures(grids),
     ...lineFeatures(extract.ways),
     ...pointFeatures(extract, heightAt),
   ];

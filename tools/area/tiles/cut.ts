@@ -1,6 +1,7 @@
 import { GeoJSONVT } from '@maplibre/geojson-vt';
 import { fromGeojsonVt, type GeoJSONVTFeature } from '@maplibre/vt-pbf';
 
+import { cellKey, cellOfTile } from '../../../src/core/area/grid';
 import { TILE_ZOOMS } from '../../../src/core/map/tileSchema';
 import type { MapFeature } from './feature';
 
@@ -26,14 +27,18 @@ const GROUND: GeoJSONVTFeature = {
 };
 
 /** Features that look alike become one, which saves their headers. Land must keep its order. */
-function encode(cut: GeoJSONVTFeature[], features: readonly MapFeature[], z: number): Uint8Array {
+function encode(
+  cut: GeoJSONVTFeature[],
+  features: readonly MapFeature[],
+  { z, x, y }: TileAddress,
+): Uint8Array {
   const isDetail = z >= TILE_ZOOMS.detail.min;
   const layers: Record<string, { features: GeoJSONVTFeature[] }> = {};
   if (isDetail) layers.ground = { features: [GROUND] };
   const alike = new Map<string, GeoJSONVTFeature>();
   for (const { id, type, geometry } of cut.sort((a, b) => Number(a.id) - Number(b.id))) {
-    const { layer, fromZoom, properties } = features[Number(id)]!;
-    if (z < fromZoom) continue;
+    const { layer, fromZoom, onlyIn, properties } = features[Number(id)]!;
+    if (z < fromZoom || (onlyIn && cellKey(onlyIn) !== cellKey(cellOfTile(z, x, y)))) continue;
     const shown = isDetail || type === POINT ? properties : { ...properties, name: undefined };
     const json = JSON.stringify(shown);
     const key = layer === 'land' ? String(id) : layer + json;
@@ -64,6 +69,6 @@ export function cutTiles(features: readonly MapFeature[], addresses: TileAddress
   );
   return addresses.map(({ z, x, y }) => {
     const cut = [...(index.getTile(z, x, y)?.features ?? [])] as GeoJSONVTFeature[];
-    return { z, x, y, bytes: encode(cut, features, z) };
+    return { z, x, y, bytes: encode(cut, features, { z, x, y }) };
   });
 }

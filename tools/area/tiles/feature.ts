@@ -1,5 +1,6 @@
 import type { Geometry } from 'geojson';
 
+import type { Cell } from '../../../src/core/area/grid';
 import { metresPerDegreeEast, METRES_PER_DEGREE } from '../../../src/core/geo/measure';
 import type { TileLayer } from '../../../src/core/map/tileSchema';
 import type { Position, Tags } from '../osm';
@@ -9,6 +10,8 @@ export interface MapFeature {
   geometry: Geometry;
   /** The first tile zoom that holds it. */
   fromZoom: number;
+  /** Keeps it out of other cells' tiles, where it would overlap their own. */
+  onlyIn?: Cell;
   /** A flag is present or absent, never false. */
   properties: { kind?: string; name?: string; [more: string]: string | number | true | undefined };
 }

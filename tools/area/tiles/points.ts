@@ -16,7 +16,7 @@ interface Label {
 const LABELS = tagTable<Label>([
   [{ kind: 'city', from: 8 }, 'place=city'],
   [{ kind: 'town', from: 9 }, 'place=town'],
-  [{ kind: 'town', from: 11 }, 'place=village'],
+  [{ kind: 'town', from: 10 }, 'place=village'],
   [{ kind: 'district', from: 11 }, 'place=suburb'],
   [{ kind: 'district', from: 12 }, 'place=quarter'],
   [{ kind: 'locality', from: 13 }, 'place=hamlet'],
