@@ -24,6 +24,7 @@ module.exports = {
         '<rootDir>/*.test.ts',
       ],
       modulePathIgnorePatterns: ['<rootDir>/.cache'],
+      transform: { '\\.walkarea$': '<rootDir>/testing/assetPath.js' },
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       moduleNameMapper: {

@@ -19,6 +19,7 @@ program
   .description('turn an OpenStreetMap extract into a folder of area packages')
   .argument('<extract>', 'an .osm.pbf file')
   .option('--terrain <file>', 'GeoTIFF in degrees, or SRTM .hgt or .hgt.zip; repeatable', collect)
+  .option('--credit <text>', 'a credit that the terrain’s license asks for; repeatable', collect)
   .option('--name <name>', 'the region’s name in the app')
   .requiredOption('--out <dir>', 'the folder to write')
   .action(async (extract, options) => (await import('./commands/areaBuild')).run(extract, options));

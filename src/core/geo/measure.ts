@@ -8,9 +8,13 @@ export function metresPerDegreeEast(lat: number): number {
   return METRES_PER_DEGREE * Math.cos(lat * RADIANS);
 }
 
+/** The same longitude, from -180 to 180. */
+function wrapped(lon: number): number {
+  return lon - 360 * Math.round(lon / 360);
+}
+
 function eastM(from: LatLon, to: LatLon): number {
-  const turn = to.lon - from.lon;
-  return (turn - 360 * Math.round(turn / 360)) * metresPerDegreeEast((from.lat + to.lat) / 2);
+  return wrapped(to.lon - from.lon) * metresPerDegreeEast((from.lat + to.lat) / 2);
 }
 
 /** Treats the ground between the two points as flat, which is exact enough at walking scale. */
@@ -36,6 +40,6 @@ export function shifted(from: LatLon, east: number, north: number): LatLon {
 export function between(from: LatLon, to: LatLon, share: number): LatLon {
   return {
     lat: from.lat + (to.lat - from.lat) * share,
-    lon: from.lon + (to.lon - from.lon) * share,
+    lon: wrapped(from.lon + wrapped(to.lon - from.lon) * share),
   };
 }
