@@ -37,7 +37,8 @@ function append(whole: Graph, cell: Graph, before: Counts): void {
     column.set(cell[name], first);
     const table = REFERENCES[name];
     const shift = table ? before[table] : 0;
-    if (shift > 0) for (let i = first, end = i + cell[name].length; i < end; i++) column[i]! += shift;
+    if (shift > 0)
+      for (let i = first, end = i + cell[name].length; i < end; i++) column[i]! += shift;
   }
 }
 
@@ -67,7 +68,7 @@ function findIslands(graph: Graph, firstArc: Int32Array, nextArc: Int32Array) {
     const island = (islandOf[seed] = lengths.length);
     let bothWaysCm = 0;
     waiting[0] = seed;
-    for (let left = 1; left > 0; )
+    for (let left = 1; left > 0;)
       for (let arc = firstArc[waiting[--left]!]!; arc !== NONE; arc = nextArc[arc]!) {
         bothWaysCm += lengthCm[arc >> 1]!;
         const head = tails[arc ^ 1]!;

@@ -26,7 +26,9 @@ export function indexByBbox<T>(items: T[], boundsOf: (item: T) => Bbox): (box: B
 }
 
 /** Gives a search for the straight spans that pass within some distance of a point. */
-export function indexSpans<T extends Span>(spans: T[]): (at: LatLon, reachM: number) => Nearby<T>[] {
+export function indexSpans<T extends Span>(
+  spans: T[],
+): (at: LatLon, reachM: number) => Nearby<T>[] {
   const search = indexByBbox(spans, ({ from, to }) => bboxOf([from, to]));
   return (at, reachM) => {
     const eastM = metresPerDegreeEast(at.lat);

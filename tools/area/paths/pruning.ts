@@ -16,7 +16,8 @@ export function connectedGroups(segments: Segment[]): Segment[][] {
     left.delete(seed);
     const group = [seed];
     for (const { from, to } of group)
-      for (const next of [...from.segments, ...to.segments]) if (left.delete(next)) group.push(next);
+      for (const next of [...from.segments, ...to.segments])
+        if (left.delete(next)) group.push(next);
     groups.push(group);
   }
   return groups;

@@ -69,7 +69,14 @@ function cutWay(line: Vertex[], rule: WayRule): Segment[] {
     // Two ways drawn over the same nodes are one path on the ground.
     if (from.segments.some((segment) => otherEnd(segment, from) === to)) return [];
     const toll = rule.toll / (line.length - 1);
-    const segment = { from, to, lengthM: metresBetween(from, to), rule, toll, enclosed: rule.enclosed };
+    const segment = {
+      from,
+      to,
+      lengthM: metresBetween(from, to),
+      rule,
+      toll,
+      enclosed: rule.enclosed,
+    };
     from.segments.push(segment);
     to.segments.push(segment);
     return [segment];

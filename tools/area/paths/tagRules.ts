@@ -62,7 +62,8 @@ const BY_ADMISSION = /^(customers|permit|members|residents|employees|restricted|
 const SCRAMBLE = /^(demanding_mountain|alpine|demanding_alpine|difficult_alpine)_hiking$/;
 const MAIN_ROAD = /^(trunk|primary|secondary)$/;
 const STREET = /^(living_street|residential|unclassified|tertiary|secondary|primary|trunk)$/;
-const FOR_CARS = /^(driveway|parking_aisle|parking|drive-through|garages|emergency_access|bus|taxi)$/;
+const FOR_CARS =
+  /^(driveway|parking_aisle|parking|drive-through|garages|emergency_access|bus|taxi)$/;
 const TICKET_BARRIER = /^(turnstile|full-height_turnstile|ticket.*|border_control)$/;
 const SOLID_BARRIER = /^(wall|fence|hedge)$/;
 

@@ -1,0 +1,52 @@
+import { NONE } from '../graph/network';
+import type { Patch } from './patch';
+import type { Tree } from './tree';
+
+/** One stretch of the way out, as wished for. */
+export interface Leg {
+  lengthM: number;
+  /** Radians counterclockwise from east. */
+  bearing: number;
+}
+
+/** An anchor is chosen by the mean cost of a metre on the way to it, plus these. Lower is better. */
+const OFF_LENGTH_WEIGHT = 2.5;
+const OFF_BEARING_WEIGHT = 1.2;
+const USED_PENALTY = 0.8;
+/** Nodes nearer or farther than these shares of the leg are not looked at. */
+const NEAREST = 0.4;
+const FARTHEST = 1.5;
+
+/**
+ * The junction that makes the most pleasant leg of about the wished length and bearing, or NONE.
+ * `uses` counts how often each has been an anchor or next to one, which spreads the choices out.
+ */
+export function pickAnchor(patch: Patch, tree: Tree, leg: Leg, uses: Uint8Array): number {
+  const { x, y, tails } = patch;
+  const { order, count, root, cost, lengthM, via } = tree;
+  const [rootX, rootY] = [x[root]!, y[root]!];
+  const [east, north] = [Math.cos(leg.bearing), Math.sin(leg.bearing)];
+  const legM = leg.lengthM;
+  let best = NONE;
+  let bestScore = Infinity;
+  for (let i = 1; i < count; i++) {
+    const node = order[i]!;
+    const metres = lengthM[node]!;
+    const share = metres / legM;
+    if (share < NEAREST || share > FARTHEST) continue;
+    const progress = ((x[node]! - rootX) * east + (y[node]! - rootY) * north) / metres;
+    const score =
+      cost[node]! / metres +
+      OFF_LENGTH_WEIGHT * (share < 1 ? 1 - share : share - 1) +
+      OFF_BEARING_WEIGHT * (1 - progress) +
+      USED_PENALTY * uses[node]!;
+    if (score >= bestScore) continue;
+    best = node;
+    bestScore = score;
+  }
+  for (let node = best; node !== NONE && node !== root; node = tails[via[node]!]!) {
+    uses[node]!++;
+    if (lengthM[node]! < 0.6 * lengthM[best]!) break;
+  }
+  return best;
+}

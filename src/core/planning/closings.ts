@@ -1,0 +1,95 @@
+import type { Patch } from './patch';
+import { type Aim, errorOf, errorScore, fitsWell, scoreOf } from './scoring';
+import { extend, type Trail } from './trail';
+import { type Tree, wayBack, wayTo } from './tree';
+import { inBatches, type Work } from './work';
+
+/** A whole loop, measured exactly. */
+export interface Candidate {
+  arcs: number[];
+  lengthM: number;
+  score: number;
+  fitsWell: boolean;
+}
+
+/** The three parts of a loop: a trail, then a way on from its tip, then a way home. */
+export interface Meeting {
+  trail: Trail;
+  onward: Tree;
+  home: Tree;
+}
+
+interface Closing {
+  arc: number;
+  estimate: number;
+}
+
+/** Each arc from the onward tree to the home tree closes a loop, whose totals the trees hold. */
+function* bestClosings(patch: Patch, aim: Aim, meeting: Meeting, most: number): Work<Closing[]> {
+  const { tails, lengthM: linkM } = patch;
+  const { trail, onward, home } = meeting;
+  const { isReached: isOnward, via: onwardVia, lengthM: onwardM } = onward;
+  const { isReached: isHomeward, via: homeVia, lengthM: homeM } = home;
+  const { leastM, mostM } = aim;
+  const trailM = trail.lengthM;
+  const best: Closing[] = [];
+  let bar = Infinity;
+
+  const consider = (arc: number, from: number, to: number): void => {
+    const link = arc >> 1;
+    if (!isOnward[from] || !isHomeward[to]) return;
+    const lengthM = trailM + onwardM[from]! + linkM[link]! + homeM[to]!;
+    if (lengthM < leastM || lengthM > mostM || onwardVia[from] === (arc ^ 1)) return;
+    const reliefM =
+      trail.reliefM + onward.reliefM[from]! + patch.reliefM[link]! + home.reliefM[to]!;
+    const error = errorOf(aim, lengthM, reliefM);
+    const linkCost = patch.cost[link]! + trail.linkSurcharge[link]!;
+    const cost = trail.cost + onward.cost[from]! + linkCost + home.cost[to]!;
+    if (cost / lengthM + errorScore(error) >= bar) return;
+    const sweep = trail.sweep + onward.sweep[from]! + patch.sweep[arc]! - home.sweep[to]!;
+    const againM = trail.isWalked[link]! * linkM[link]!;
+    const repeatedM = trail.repeatedM + onward.repeatedM[from]! + againM + home.repeatedM[to]!;
+    const estimate = scoreOf(error, lengthM, cost, sweep, repeatedM);
+    if (estimate >= bar) return;
+    let place = Math.min(best.length, most - 1);
+    for (; place > 0 && best[place - 1]!.estimate > estimate; place--)
+      best[place] = best[place - 1]!;
+    best[place] = { arc, estimate };
+    if (best.length === most) bar = best[most - 1]!.estimate;
+  };
+
+  const scan = (first: number, end: number): void => {
+    for (let arc = 2 * first; arc < 2 * end; arc += 2) {
+      const from = tails[arc]!;
+      const to = tails[arc + 1]!;
+      // A link of the home tree would only give again a loop that closes farther out, or a U-turn.
+      if (homeVia[to] === arc && isHomeward[to]) continue;
+      if (homeVia[from] === arc + 1 && isHomeward[from]) continue;
+      consider(arc, from, to);
+      consider(arc + 1, to, from);
+    }
+  };
+  yield* inBatches(() => patch.linkCount, scan);
+  return best;
+}
+
+/** The trees cannot tell where the way on meets the way home, so the best few are walked through. */
+export function* closeLoops(
+  patch: Patch,
+  aim: Aim,
+  meeting: Meeting,
+  most: number,
+): Work<Candidate[]> {
+  const { trail, onward, home } = meeting;
+  const closings = yield* bestClosings(patch, aim, meeting, most);
+  return closings
+    .map(({ arc }) => {
+      const out = wayTo(patch, onward, patch.tails[arc]!);
+      const rest = out.concat(arc, wayBack(patch, home, patch.tails[arc ^ 1]!));
+      const { arcs, lengthM, cost, reliefM, sweep, repeatedM } = extend(patch, trail, rest);
+      const error = errorOf(aim, lengthM, reliefM);
+      const score = scoreOf(error, lengthM, cost, sweep, repeatedM);
+      return { arcs, lengthM, score, fitsWell: fitsWell(error, lengthM, repeatedM) };
+    })
+    .filter(({ score }) => score < Infinity);
+}

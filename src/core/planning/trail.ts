@@ -1,0 +1,87 @@
+import { NONE } from '../graph/network';
+import { CENTRE, type Patch } from './patch';
+import { TURN_COSTS } from './turns';
+
+/** A walk from the centre of a patch, with its totals and what it does to the cost of walking on. */
+export interface Trail {
+  arcs: number[];
+  /** The node that it ends at. */
+  tip: number;
+  lengthM: number;
+  cost: number;
+  reliefM: number;
+  sweep: number;
+  /** The length walked for a second time. */
+  repeatedM: number;
+  /** By link: whether the trail has used it, and what walking it now costs on top of its own cost. */
+  isWalked: Uint8Array;
+  linkSurcharge: Float32Array;
+  /** By node. */
+  nodeSurcharge: Float32Array;
+}
+
+/** Added for each metre walked twice, and for each metre next to one already walked. */
+const REPEAT_COST = 10;
+const BESIDE_COST = 5;
+/** Added for coming back to a junction, which is how a walk crosses itself or curls up. */
+const REVISIT_COST = 60;
+
+function chargeBesides(patch: Patch, link: number, linkSurcharge: Float32Array): void {
+  const { parts, partsUpto, linkOf, lengthM } = patch;
+  const { besidesUpto, besideEdges, besideM } = patch.network;
+  for (let part = partsUpto[link]!, lastPart = partsUpto[link + 1]!; part < lastPart; part++) {
+    const edge = parts[part]! >> 1;
+    for (let i = besidesUpto[edge]!, end = besidesUpto[edge + 1]!; i < end; i++) {
+      const other = linkOf[besideEdges[i]!]!;
+      if (other === NONE) continue;
+      const charged = linkSurcharge[other]!;
+      const most = BESIDE_COST * lengthM[other]!;
+      if (charged < most)
+        linkSurcharge[other] = Math.min(most, charged + BESIDE_COST * besideM[i]!);
+    }
+  }
+}
+
+export function emptyTrail({ linkCount, nodeCount }: Patch): Trail {
+  return {
+    arcs: [],
+    tip: CENTRE,
+    lengthM: 0,
+    cost: 0,
+    reliefM: 0,
+    sweep: 0,
+    repeatedM: 0,
+    isWalked: new Uint8Array(linkCount),
+    linkSurcharge: new Float32Array(linkCount),
+    nodeSurcharge: new Float32Array(nodeCount),
+  };
+}
+
+/** A new trail that goes on from `trail` along `arcs`. */
+export function extend(patch: Patch, trail: Trail, arcs: readonly number[]): Trail {
+  const { tails, headings } = patch;
+  const isWalked = new Uint8Array(trail.isWalked);
+  const linkSurcharge = new Float32Array(trail.linkSurcharge);
+  const nodeSurcharge = new Float32Array(trail.nodeSurcharge);
+  let { tip, lengthM, cost, reliefM, sweep, repeatedM } = trail;
+  let last = trail.arcs[trail.arcs.length - 1] ?? NONE;
+  for (let i = 0; i < arcs.length; i++) {
+    const arc = arcs[i]!;
+    const link = arc >> 1;
+    const metres = patch.lengthM[link]!;
+    tip = tails[arc ^ 1]!;
+    lengthM += metres;
+    cost += patch.cost[link]! + linkSurcharge[link]! + nodeSurcharge[tip]!;
+    if (last !== NONE) cost += TURN_COSTS[(headings[arc]! - headings[last ^ 1]!) & 255]!;
+    reliefM += patch.reliefM[link]!;
+    sweep += patch.sweep[arc]!;
+    if (isWalked[link]) repeatedM += metres;
+    isWalked[link] = 1;
+    linkSurcharge[link] = REPEAT_COST * metres;
+    nodeSurcharge[tip] = REVISIT_COST;
+    chargeBesides(patch, link, linkSurcharge);
+    last = arc;
+  }
+  const totals = { tip, lengthM, cost, reliefM, sweep, repeatedM };
+  return { arcs: trail.arcs.concat(arcs), ...totals, isWalked, linkSurcharge, nodeSurcharge };
+}
