@@ -5,6 +5,8 @@ import type { LabelKind, LandKind, WayKind } from '../../src/core/map/tileSchema
 export type Expression = ExpressionSpecification;
 type Kind = LandKind | WayKind | LabelKind | 'river' | 'shadow';
 
+export const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
+
 /** A value for each of some zooms, and between them a curve that suits widths on the ground. */
 export function byZoom(...stops: [zoom: number, value: number | Expression][]): Expression {
   return ['interpolate', ['exponential', 1.5], ['zoom'], ...stops.flat()] as Expression;

@@ -4,13 +4,11 @@ import type { LayerSpecification, SourceSpecification, StyleSpecification } from
 import { ARROW_SPACING_DP, BLANK, CASING_DP } from '../../src/core/map/looks';
 import type { MapTheme, TileSource } from '../../src/core/map/scene';
 import { TILE_ZOOMS } from '../../src/core/map/tileSchema';
-import { byZoom, type Expression } from './expressions';
+import { byZoom, type Expression, ROUND } from './expressions';
 import { labelLayers } from './labels';
 import { type BaseLayer, terrainLayers } from './terrain';
 import { type Shade, TONES } from './tones';
 import { wayLayers } from './ways';
-
-const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 function tileSource(source: TileSource): SourceSpecification {
   const { min, max } = TILE_ZOOMS[source];

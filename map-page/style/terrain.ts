@@ -1,6 +1,6 @@
 import type { LayerSpecification } from 'maplibre-gl';
 
-import { byKind, byZoom, isKind } from './expressions';
+import { byKind, byZoom, type Expression, isKind, ROUND } from './expressions';
 import type { Tones } from './tones';
 
 /** A layer that `style.ts` attaches to the overview, to the detail tiles, or to both. */
@@ -9,6 +9,13 @@ export type BaseLayer = LayerSpecification extends infer Layer
     ? Omit<Layer, 'source'>
     : never
   : never;
+
+const ifIndex = (index: number, other: number): Expression => [
+  'case',
+  ['has', 'index'],
+  index,
+  other,
+];
 
 /** Everything that lies under the ways. */
 export function terrainLayers(tones: Tones): BaseLayer[] {
@@ -33,6 +40,43 @@ export function terrainLayers(tones: Tones): BaseLayer[] {
       minzoom: 13,
       filter: isKind('park', 'cemetery', 'pitch'),
       paint: { 'line-color': tones.parkEdge, 'line-width': byZoom([13, 0.4], [18, 1.4]) },
+    },
+    {
+      id: 'relief',
+      type: 'fill',
+      'source-layer': 'relief',
+      minzoom: 13,
+      paint: {
+        'fill-color': byKind({ shadow: tones.shadow }, tones.light),
+        'fill-antialias': false,
+      },
+    },
+    {
+      id: 'contour',
+      type: 'line',
+      'source-layer': 'contour',
+      minzoom: 13,
+      paint: {
+        'line-color': tones.contour,
+        'line-width': byZoom([13, ifIndex(0.8, 0.5)], [18, ifIndex(1.5, 0.9)]),
+        'line-opacity': ifIndex(0.3, 0.2),
+      },
+    },
+    {
+      id: 'stream',
+      type: 'line',
+      'source-layer': 'stream',
+      layout: ROUND,
+      paint: {
+        'line-color': tones.shore,
+        'line-width': byZoom([10, byKind({ river: 1 }, 0.4)], [18, byKind({ river: 8 }, 2.5)]),
+      },
+    },
+    {
+      id: 'water',
+      type: 'fill',
+      'source-layer': 'water',
+      paint: { 'fill-color': tones.water, 'fill-outline-color': tones.shore },
     },
     {
       id: 'building',

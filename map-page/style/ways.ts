@@ -1,6 +1,6 @@
 import type { LineLayerSpecification } from 'maplibre-gl';
 
-import { byKind, byZoom, type Expression, isKind } from './expressions';
+import { byKind, byZoom, type Expression, isKind, ROUND } from './expressions';
 import type { BaseLayer } from './terrain';
 import type { Tones } from './tones';
 
@@ -10,7 +10,6 @@ const IN_THE_OPEN: Expression = ['!', IN_TUNNEL];
 const ON_BRIDGE: Expression = ['has', 'bridge'];
 /** A way that is closed to the public, or underground, is only hinted at. */
 const FADED: Expression = ['case', ['any', ['has', 'private'], IN_TUNNEL], 0.35, 1];
-const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 /** Widths in dp at zooms 9, 12, 14, 16 and 19. */
 const ROAD_WIDTHS = {
