@@ -20,11 +20,6 @@ export interface WeekOfWalks {
   data: WalkEntry[];
 }
 
-/** "Sunday, Jan 3", with the year when it is not this one. */
-export function dayText(at: Iso, now: Date): string {
-  return format(at, isSameYear(at, now) ? 'EEEE, MMM d' : 'EEE, MMM d, yyyy');
-}
-
 /** A name for a walk's route or file, which must still make sense in years to come. */
 export function nameOfWalk({ startedAt }: Pick<Walk, 'startedAt'>): string {
   return `Walk of ${format(startedAt, 'MMM d, yyyy')}`;

@@ -8,9 +8,6 @@ const PACE_WINDOW_S = 60;
 /** A walk as it stood after so many seconds of moving. */
 export interface Moment {
   at: LatLon;
-  /** Milliseconds since 1970. */
-  t: number;
-  movingS: number;
   distanceM: number;
   ele: number | null;
   /** The ground covered around this moment, for its pace. */
@@ -46,8 +43,6 @@ export function replayOf(track: readonly TrackPoint[]): Replay {
     const untilS = Math.min(durationS, sinceS + PACE_WINDOW_S);
     return {
       at: between(from, to, part),
-      t: from.t + (to.t - from.t) * part,
-      movingS,
       distanceM: lookUp(times, movingS, distances),
       ele: (part < 0.5 ? from : to).ele,
       lately: {

@@ -5,7 +5,7 @@ import { flattener } from './plane';
 import { stretchesOf } from './stretches';
 
 /** The side of the square that a sketch fills. */
-export const SKETCH_SIZE = 100;
+const SKETCH_SIZE = 100;
 const DETAIL = 1;
 
 /** A line's shape as SVG path data, north up and centered, small enough to keep in a list's rows. */
