@@ -1,12 +1,11 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { messageOf } from '@core/refusal';
-import { launch } from '@state/launch';
+import { launch, type LeftOff } from '@state/launch';
 import { ActionButton } from '@ui/ActionButton';
 import { EmptyState } from '@ui/EmptyState';
 import { FONT_FILES } from '@ui/fonts';
 import { THEMES } from '@ui/theme';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useState, type ComponentProps, type ReactElement } from 'react';
@@ -14,6 +13,7 @@ import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { NoticeBar } from './NoticeBar';
+import { Screens } from './Screens';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -35,10 +35,10 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
 export function AppShell(): ReactElement | null {
   const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...MaterialCommunityIcons.font });
-  const [outcome, setOutcome] = useState<{ failure?: string }>();
+  const [outcome, setOutcome] = useState<{ leftOff: LeftOff } | { failure: string }>();
   const open = useCallback(() => {
     launch().then(
-      () => setOutcome({}),
+      (leftOff) => setOutcome({ leftOff }),
       (error: unknown) => setOutcome({ failure: messageOf(error) }),
     );
   }, []);
@@ -55,8 +55,8 @@ export function AppShell(): ReactElement | null {
     <GestureHandlerRootView style={[styles.desk, { backgroundColor: theme.colors.surfaceVariant }]}>
       <View style={[styles.column, ground]}>
         <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-          {outcome.failure === undefined ? (
-            <Stack screenOptions={{ headerShown: false, contentStyle: ground }} />
+          {'leftOff' in outcome ? (
+            <Screens leftOff={outcome.leftOff} />
           ) : (
             <EmptyState
               icon="database-alert-outline"
