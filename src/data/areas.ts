@@ -1,9 +1,9 @@
-import type { Region } from '@core/area/catalog';
+import { filesOf, type Region, totalBytes } from '@core/area/catalog';
 import type { OfflineArea } from '@core/model';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 export interface StoredArea extends Omit<OfflineArea, 'progress'> {
-  /** Why it failed. */
+  /** Why it failed; null if the app stopped before it could say. */
   problem: string | null;
   /** The files it holds. Empty unless it is ready. */
   regions: Region[];
@@ -26,22 +26,38 @@ export async function listAreas(db: SQLiteDatabase): Promise<StoredArea[]> {
   }));
 }
 
-export async function writeArea(db: SQLiteDatabase, area: StoredArea): Promise<void> {
-  const { id, name, bbox, sizeBytes, status, problem, downloadedAt, regions } = area;
+export async function insertArea(
+  db: SQLiteDatabase,
+  area: Pick<StoredArea, 'id' | 'name' | 'bbox' | 'sizeBytes'>,
+): Promise<void> {
+  await db.runAsync('INSERT INTO areas (id, name, bbox, size_bytes) VALUES (?, ?, ?, ?)', [
+    area.id,
+    area.name,
+    JSON.stringify(area.bbox),
+    area.sizeBytes,
+  ]);
+}
+
+export async function markAreaReady(
+  db: SQLiteDatabase,
+  id: string,
+  regions: Region[],
+): Promise<void> {
   await db.runAsync(
-    `INSERT INTO areas VALUES (?, ?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET size_bytes = excluded.size_bytes, status = excluded.status,
-       problem = excluded.problem, downloaded_at = excluded.downloaded_at, regions = excluded.regions`,
-    [
-      id,
-      name,
-      JSON.stringify(bbox),
-      sizeBytes,
-      status,
-      problem,
-      downloadedAt,
-      JSON.stringify(regions),
-    ],
+    `UPDATE areas SET status = 'ready', problem = NULL, size_bytes = ?, downloaded_at = ?, regions = ?
+     WHERE id = ?`,
+    [totalBytes(filesOf(regions)), new Date().toISOString(), JSON.stringify(regions), id],
+  );
+}
+
+export async function markAreaFailed(
+  db: SQLiteDatabase,
+  id: string,
+  problem: string | null,
+): Promise<void> {
+  await db.runAsync(
+    `UPDATE areas SET status = 'failed', problem = ?, downloaded_at = NULL, regions = '[]' WHERE id = ?`,
+    [problem, id],
   );
 }
 

@@ -3,7 +3,7 @@ import { type Geom, intersection } from 'polyclip-ts';
 import simplify from 'simplify-js';
 
 import type { Ring } from '../../src/core/area/catalog';
-import { extentOf, ringsHold } from '../../src/core/area/coverage';
+import { extentOf, ringOf, ringsHold } from '../../src/core/area/coverage';
 import type { Bbox } from '../../src/core/model';
 import type { Extract, OsmWay, Position } from './osm';
 
@@ -13,6 +13,9 @@ const TOLERANCE_DEGREES = 1e-4;
 const MARGIN_DEGREES = 0.003;
 /** Gaps between streets of up to about 3 km are countryside, not missing data. */
 const BRIDGE_DEGREES = 0.03;
+/** About 150 m: extracts are cut along a rough copy of the boundary. */
+const SLACK_DEGREES = 0.0015;
+const WORLD: Bbox = [-180, -85, 180, 85];
 const STREET_SAMPLE = 2000;
 const INSIDE_SHARE = 0.99;
 
@@ -21,14 +24,11 @@ function simplified(ring: Position[]): Ring {
   return simplify(points, TOLERANCE_DEGREES, true).map(({ x, y }) => [x, y]);
 }
 
-function ringOf([west, south, east, north]: Bbox): Ring {
-  return [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
+function isNear(rings: Ring[], [lon, lat]: Position): boolean {
+  const slack = [0, -SLACK_DEGREES, SLACK_DEGREES];
+  return slack.some((east) =>
+    slack.some((north) => ringsHold(rings, { lat: lat + north, lon: lon + east })),
+  );
 }
 
 function hullOf(streets: OsmWay[]): Ring {
@@ -61,16 +61,14 @@ export function outlineOf({ ways, polygons, bounds }: Extract): Ring[] {
   const sample = streets.filter((_, i) => i % Math.ceil(streets.length / STREET_SAMPLE) === 0);
   const holdsStreets = (rings: Ring[]) => {
     let spare = sample.length * (1 - INSIDE_SHARE);
-    return sample.every(
-      ({ coords }) => coords.some(([lon, lat]) => ringsHold(rings, { lat, lon })) || --spare >= 0,
-    );
+    return sample.every(({ coords }) => coords.some((at) => isNear(rings, at)) || --spare >= 0);
   };
-  const hull = clipRings([hullOf(streets)], bounds ?? [-180, -85, 180, 85]);
+  const hull = clipRings([hullOf(streets)], bounds ?? WORLD);
   const boundaries = polygons
     .filter(({ tags }) => tags.boundary === 'administrative')
     .map(({ parts }) => parts.map(([outer]) => simplified(outer!)).filter((r) => r.length > 3))
     .filter(holdsStreets)
-    .map((rings) => clipRings(rings, [-180, -85, 180, 85]));
+    .map((rings) => clipRings(rings, WORLD));
   // A whole county's boundary holds the streets of one village too, so the smallest wins.
   return [hull, ...boundaries].sort((a, b) => extentOf(a) - extentOf(b))[0]!;
 }

@@ -31,11 +31,21 @@ export function centreOf([west, south, east, north]: Bbox): LatLon {
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
 
+export function ringOf([west, south, east, north]: Bbox): Ring {
+  return [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+}
+
 export function pointsOf(ring: Ring): LatLon[] {
   return ring.map(([lon, lat]) => ({ lat, lon }));
 }
 
-export function listedIn(regions: readonly Region[], bbox: Bbox): ListedPackage[] {
+function listedIn(regions: readonly Region[], bbox: Bbox): ListedPackage[] {
   return regions.flatMap(({ packages }) => packages.filter((one) => bboxesMeet(one.bbox, bbox)));
 }
 

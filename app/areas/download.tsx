@@ -1,0 +1,1 @@
+export { DownloadAreaScreen as default } from '@features/areas/DownloadAreaScreen';
