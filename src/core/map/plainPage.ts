@@ -17,7 +17,12 @@ export class PlainPage {
   private readonly stage = new Stage();
   private view = FIRST_VIEW;
   private size: Size = { width: 0, height: 0 };
-  private touched?: { at: LatLon; zoom: number; resize: ((to: Pixel) => Bbox) | null };
+  private touched?: {
+    at: LatLon;
+    zoom: number;
+    resize: ((to: Pixel) => Bbox) | null;
+    moved?: true;
+  };
 
   constructor(
     private readonly send: (text: string) => void,
@@ -67,7 +72,8 @@ export class PlainPage {
     const { at, zoom } = this.touched;
     this.view = viewPlacing(at, focus, zoom + Math.log2(scale), this.size);
     this.stage.userMovedTo(this.view);
-    this.tell({ type: 'userMove' });
+    if (!this.touched.moved) this.tell({ type: 'userMove' });
+    this.touched.moved = true;
     this.redraw();
   }
 

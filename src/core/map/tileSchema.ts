@@ -2,18 +2,20 @@
 
 export const TILE_ZOOMS = { overview: { min: 8, max: 12 }, detail: { min: 13, max: 15 } };
 
-export type TileLayer =
-  | 'ground'
-  | 'land'
-  | 'relief'
-  | 'contour'
-  | 'water'
-  | 'stream'
-  | 'building'
-  | 'barrier'
-  | 'tree'
-  | 'way'
-  | 'label';
+export const TILE_LAYERS = [
+  'ground',
+  'land',
+  'relief',
+  'contour',
+  'water',
+  'stream',
+  'building',
+  'barrier',
+  'tree',
+  'way',
+  'label',
+] as const;
+export type TileLayer = (typeof TILE_LAYERS)[number];
 
 export type LandKind =
   | 'park'

@@ -12,8 +12,8 @@ const LEAST_LOOP_POINTS = 16;
 function realRuns(ring: number[][], heights: Float32Array): number[][][] {
   const inCell = (value: number): boolean => value >= MARGIN && value < MARGIN + STEPS;
   const known = ([x, y]: number[]): boolean =>
-    [Math.floor, Math.ceil].every(
-      (round) => !Number.isNaN(heights[round(y! - 0.5) * SIDE + round(x! - 0.5)] ?? NaN),
+    [-SIDE, -1, 1, SIDE].every(
+      (step) => !Number.isNaN(heights[Math.floor(y!) * SIDE + Math.floor(x!) + step] ?? NaN),
     );
   const runs: number[][][] = [];
   for (let i = 1; i < ring.length; i++) {
