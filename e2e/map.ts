@@ -52,3 +52,20 @@ export async function longPressMap(page: Page, at: LatLon): Promise<void> {
   await insideMap(page).locator('body[data-held]').waitFor(PATIENCE);
   await page.mouse.up();
 }
+
+/** The color on screen at a pixel of the window, as #RRGGBB. */
+export async function colorAt(page: Page, { x, y }: Pixel): Promise<string> {
+  const png = await page.screenshot({
+    clip: { x: Math.floor(x), y: Math.floor(y), width: 1, height: 1 },
+    scale: 'css',
+  });
+  return page.evaluate(
+    async (bytes) => {
+      const pen = new OffscreenCanvas(1, 1).getContext('2d')!;
+      pen.drawImage(await createImageBitmap(new Blob([new Uint8Array(bytes)])), 0, 0);
+      const [red, green, blue] = pen.getImageData(0, 0, 1, 1).data;
+      return `#${((red! << 16) | (green! << 8) | blue!).toString(16).padStart(6, '0').toUpperCase()}`;
+    },
+    [...png],
+  );
+}

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createRef, type ReactElement } from 'react';
+import { createContext, createRef, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 
 import { START_LIMIT_MS } from '@core/map/health';
@@ -10,17 +10,19 @@ import { WalkMap, type WalkMapHandle } from './WalkMap';
 
 /** Every web view that is mounted, oldest first. */
 const mockPages: { props: any; posts: string[] }[] = [];
-const mockFocus = require('react').createContext(true);
+const mockFocus = createContext(true);
 
 jest.mock('./page.generated', () => ({ MAP_PAGE: '<html></html>' }), { virtual: true });
-jest.mock('expo-router', () => ({ useIsFocused: () => require('react').use(mockFocus) }));
+jest.mock('expo-router', () => ({
+  useIsFocused: () => jest.requireActual('react').use(mockFocus),
+}));
 jest.mock('@data/areaPackages', () => ({
   readTile: async () => Uint8Array.of(1),
   storedCoverage: async () => [],
 }));
 jest.mock('react-native-webview', () => ({
   WebView: function WebView(props) {
-    const React = require('react');
+    const React = jest.requireActual('react');
     const [page] = React.useState({ posts: [] });
     Object.assign(page, { props });
     React.useImperativeHandle(props.ref, () => ({ postMessage: (text) => page.posts.push(text) }));

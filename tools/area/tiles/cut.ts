@@ -1,5 +1,5 @@
 import { GeoJSONVT } from '@maplibre/geojson-vt';
-import { fromGeojsonVt, type GeoJSONVTFeature } from '@maplibre/vt-pbf';
+import { fromGeojsonVt, type Feature as CutFeature } from '@maplibre/vt-pbf';
 
 import { cellKey, cellOfTile } from '../../../src/core/area/grid';
 import { TILE_ZOOMS } from '../../../src/core/map/tileSchema';
@@ -20,7 +20,7 @@ const EXTENT = 4096;
 const POINT = 1;
 /** Hides the overview under a detail tile. */
 // prettier-ignore
-const GROUND: GeoJSONVTFeature = {
+const GROUND: CutFeature = {
   type: 3,
   tags: {},
   geometry: [[[-8, -8], [EXTENT + 8, -8], [EXTENT + 8, EXTENT + 8], [-8, EXTENT + 8], [-8, -8]]],
@@ -28,14 +28,14 @@ const GROUND: GeoJSONVTFeature = {
 
 /** Features that look alike become one, which saves their headers. Land must keep its order. */
 function encode(
-  cut: GeoJSONVTFeature[],
+  cut: CutFeature[],
   features: readonly MapFeature[],
   { z, x, y }: TileAddress,
 ): Uint8Array {
   const isDetail = z >= TILE_ZOOMS.detail.min;
-  const layers: Record<string, { features: GeoJSONVTFeature[] }> = {};
+  const layers: Record<string, { features: CutFeature[] }> = {};
   if (isDetail) layers.ground = { features: [GROUND] };
-  const alike = new Map<string, GeoJSONVTFeature>();
+  const alike = new Map<string, CutFeature>();
   for (const { id, type, geometry } of cut.sort((a, b) => Number(a.id) - Number(b.id))) {
     const { layer, fromZoom, onlyIn, properties } = features[Number(id)]!;
     if (z < fromZoom || (onlyIn && cellKey(onlyIn) !== cellKey(cellOfTile(z, x, y)))) continue;
@@ -68,7 +68,7 @@ export function cutTiles(features: readonly MapFeature[], addresses: TileAddress
     { maxZoom: TILE_ZOOMS.detail.max + 1, indexMaxZoom: 0, tolerance: 2, extent: EXTENT },
   );
   return addresses.map(({ z, x, y }) => {
-    const cut = [...(index.getTile(z, x, y)?.features ?? [])] as GeoJSONVTFeature[];
+    const cut = [...(index.getTile(z, x, y)?.features ?? [])] as CutFeature[];
     return { z, x, y, bytes: encode(cut, features, { z, x, y }) };
   });
 }
