@@ -1,0 +1,5 @@
+import { useDrafts } from './routes';
+
+export function forgetPlanning(): void {
+  useDrafts.setState({ drafts: [] });
+}
