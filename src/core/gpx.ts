@@ -11,8 +11,8 @@ export interface GpxFile {
 
 /** XML 1.0 has no way to write these, not even escaped. */
 const UNWRITABLE = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
-/** Reserved by some file system or read as part of a URI, or invisible. */
-const UNFIT_FOR_FILE = /[\\/:*?"<>|%#\s\p{C}]+/gu;
+/** Reserved by some file system or read as part of a URI, or able to disguise the name. */
+const UNFIT_FOR_FILE = /[\\/:*?"<>|%#\s\u007F-\u009F\u202A-\u202E\u2066-\u2069]+/g;
 /** Keeps a name of four-byte characters under the 255 bytes that file systems allow. */
 const LONGEST_FILE_NAME = 60;
 
@@ -21,7 +21,7 @@ const builder = new XmlBuilder({ ignoreAttributes: false, format: true, suppress
 const writable = (text: string): string => text.replace(UNWRITABLE, '');
 
 function fileNameFor(name: string): string {
-  const letters = [...name.replace(UNFIT_FOR_FILE, ' ')].slice(0, LONGEST_FILE_NAME);
+  const letters = [...writable(name).replace(UNFIT_FOR_FILE, ' ')].slice(0, LONGEST_FILE_NAME);
   return `${letters.join('').replace(/^[. ]+|[. ]+$/g, '') || 'Route'}.gpx`;
 }
 

@@ -1,7 +1,7 @@
 import { between, metresBetween } from '../geo/measure';
 import type { LatLon } from '../model';
-import { firstGuesses, type Guess, likeliestM, nextGuesses } from './guesses';
-import { closestPass, type Guide, type Pass, passesNear, placeOf } from './guide';
+import { BLEND_M, firstGuesses, type Guess, likeliestM, nextGuesses } from './guesses';
+import { closestPass, type Guide, type Pass, passesBetween, passesNear, placeOf } from './guide';
 
 export interface Sighting extends LatLon {
   /** Milliseconds. */
@@ -40,7 +40,11 @@ const OFF_ROUTE_MS = 20_000;
 const ON_ROUTE_M = 30;
 const BACK_ON_ROUTE_M = 35;
 const BACK_ON_ROUTE_MS = 2000;
-const SEARCH_M = 65;
+/** A pass that is this much further off than the walker's own is no rival to it. */
+const RIVAL_M = 15;
+const SEARCH_M = OFF_ROUTE_M + RIVAL_M;
+/** Far from the course, the way back changes slowly and is dear to find. */
+const FAR_SEARCH_MS = 4000;
 const ARRIVAL_M = 12;
 /** Someone who stops a little short of the end has arrived, and the receiver is a little out. */
 const STOPPED_SHORT_M = 22;
@@ -82,9 +86,11 @@ export function follow(guide: Guide, state: Following, fix: Sighting): Following
   const walker = { lat, lon, t: fix.t };
 
   const next = { ...state, walker, doubted: false };
-  const passes = passesNear(guide, walker, SEARCH_M);
+  const passes = passesAround(guide, next);
   placeAlong(guide, next, passes, seconds);
-  judge(guide, next, passes, fix);
+  const isDue = Math.floor(fix.t / FAR_SEARCH_MS) > Math.floor(last.t / FAR_SEARCH_MS);
+  const isFar = next.target && passes.length === 0 && next.phase !== 'skipping';
+  if (isDue || !isFar) judge(guide, next, passes, fix);
   return next;
 }
 
@@ -97,6 +103,15 @@ function endsM(guide: Guide): number {
 
 function isOpen(guide: Guide, state: Following, pass: Pass): boolean {
   return state.underway || pass.atM < guide.lengthM - endsM(guide);
+}
+
+/** Looks beyond the walker's own part of the course only once a stride, or when that part is lost. */
+function passesAround(guide: Guide, { anchor, walker, atM }: Seen): Pass[] {
+  if (!anchor) return passesNear(guide, walker, SEARCH_M);
+  const own = passesBetween(guide, walker, OFF_ROUTE_M, [atM - BLEND_M, atM + BLEND_M]);
+  if (own.length > 0 && metresBetween(anchor, walker) < STRIDE_M) return own;
+  const ownM = Math.min(OFF_ROUTE_M, ...own.map((pass) => pass.awayM));
+  return passesNear(guide, walker, ownM + RIVAL_M);
 }
 
 function placeAlong(guide: Guide, state: Seen, near: Pass[], seconds: number): void {

@@ -38,7 +38,7 @@ const FASTEST_MPS = 2.5;
 /** Moving less than this while unseen looks like standing. */
 const STANDING_M = 15;
 /** Guesses this close along the course, as either side of a turning point, are averaged. */
-const BLEND_M = 80;
+export const BLEND_M = 80;
 
 /** Grows ever more slowly, so that a long shortcut is dear but never ruled out. */
 function surprise(unexplainedM: number): number {
@@ -84,12 +84,16 @@ export function firstGuesses(passes: Pass[], lengthM: number): Guess[] {
 }
 
 export function nextGuesses(guesses: Guess[], passes: Pass[], stride: Stride): Guess[] {
+  const best = guesses[0]!;
+  const reachM = stride.movedM + stride.unseenS * FASTEST_MPS + BLEND_M;
   return ranked(
     passes.map(({ atM, awayM }) => {
       let cheapest = Infinity;
       for (const guess of guesses) {
         if (guess.cost >= cheapest) break;
-        const rivalry = Math.abs(guess.atM - guesses[0]!.atM) > BLEND_M ? RIVAL_COST : 0;
+        // Only the best guess may jump: a story that needs two unlikely turns is not worth pricing.
+        if (guess !== best && Math.abs(atM - guess.atM) > reachM) continue;
+        const rivalry = Math.abs(guess.atM - best.atM) > BLEND_M ? RIVAL_COST : 0;
         cheapest = Math.min(cheapest, guess.cost + rivalry + strideCost(atM - guess.atM, stride));
       }
       return { atM, cost: cheapest + awayCost(awayM) };

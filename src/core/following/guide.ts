@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 
-import { distancesAlong } from '../geo/line';
+import { distancesAlong, locate } from '../geo/line';
 import { between } from '../geo/measure';
 import type { Course, LatLon } from '../model';
 import { Refusal } from '../refusal';
@@ -94,14 +94,11 @@ function project({ corners, distances }: Guide, segment: number, { x, y }: Xy): 
   };
 }
 
-/** Every pass within `radiusM` of a position, in walking order. */
-export function passesNear(guide: Guide, position: LatLon, radiusM: number): Pass[] {
-  const at = guide.flatten(position);
-  const items = guide.index.search(at.x - radiusM, at.y - radiusM, at.x + radiusM, at.y + radiusM);
+function passesOn(guide: Guide, segments: Iterable<number>, at: Xy, radiusM: number): Pass[] {
   const passes: Pass[] = [];
   let previous: Pass | undefined;
-  for (const item of new Uint32Array(items).sort()) {
-    const pass = project(guide, guide.segments[item]!, at);
+  for (const segment of segments) {
+    const pass = project(guide, segment, at);
     const follows = previous?.segment === pass.segment - 1;
     // Neighbours share a corner. It is a pass only if neither of them comes closer.
     if (follows && previous?.share === 1 && passes[passes.length - 1] === previous) {
@@ -110,6 +107,32 @@ export function passesNear(guide: Guide, position: LatLon, radiusM: number): Pas
     previous = pass;
   }
   return passes;
+}
+
+/** Every pass within `radiusM` of a position, in walking order. */
+export function passesNear(guide: Guide, position: LatLon, radiusM: number): Pass[] {
+  const at = guide.flatten(position);
+  const items = guide.index.search(at.x - radiusM, at.y - radiusM, at.x + radiusM, at.y + radiusM);
+  const segments = new Uint32Array(items.map((item) => guide.segments[item]!));
+  return passesOn(guide, segments.sort(), at, radiusM);
+}
+
+/** As `passesNear`, on one part of the course alone. It costs the same however often laps repeat. */
+export function passesBetween(
+  guide: Guide,
+  position: LatLon,
+  radiusM: number,
+  [fromM, toM]: [number, number],
+): Pass[] {
+  const { distances } = guide;
+  const segments: number[] = [];
+  for (
+    let i = locate(distances, fromM).index;
+    i + 1 < distances.length && distances[i]! <= toM;
+    i++
+  )
+    if (distances[i + 1]! > distances[i]!) segments.push(i);
+  return passesOn(guide, segments, guide.flatten(position), radiusM);
 }
 
 export function closestPass(guide: Guide, position: LatLon): Pass {
