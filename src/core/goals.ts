@@ -20,6 +20,12 @@ export function goalUnit(type: GoalType, units: Units): string {
   return type === 'distance' ? units : type;
 }
 
+/** "12.5 km", "1 minute" or "3 walks" */
+export function goalAmountText(type: GoalType, amount: string, units: Units): string {
+  const unit = goalUnit(type, units);
+  return `${amount} ${amount === '1' ? unit.replace(/s$/, '') : unit}`;
+}
+
 /** The stored amount for one unit on screen. */
 function storedPerUnit(type: GoalType, units: Units): number {
   return type === 'distance' ? METRES_PER_UNIT[units] : 1;

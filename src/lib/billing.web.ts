@@ -4,17 +4,8 @@ import { persist } from 'zustand/middleware';
 import type { Entitlement } from '@core/model';
 import type { Billing, KeepEntitlement } from './billingTypes';
 
-export const STORE_BEHAVIORS = [
-  'succeed',
-  'slow',
-  'fail',
-  'cancel',
-  'pending',
-  'unreachable',
-] as const;
-
 interface PretendStore {
-  behavior: (typeof STORE_BEHAVIORS)[number];
+  behavior: 'succeed' | 'slow' | 'fail' | 'cancel' | 'pending' | 'unreachable';
   account: 'free' | 'pending' | 'subscribed';
 }
 

@@ -12,10 +12,10 @@ function anonymize(event: Event): void {
     error.errorMessage = withoutPlaces(error.errorMessage);
     // The stack begins with the message, and the parser can take its lines for frames.
     error.stacktrace = error.stacktrace
-      .filter((frame) => frame.lineNumber !== undefined && frame.columnNumber !== undefined)
+      .filter((frame) => /bundle\b/.test(frame.file ?? ''))
       .map((frame) => ({
         ...frame,
-        file: bareFileName(frame.file ?? ''),
+        file: bareFileName(frame.file),
         method: withoutPlaces(frame.method ?? ''),
       }));
   }
@@ -35,7 +35,7 @@ export function startCrashReports(): void {
     onError: (event) => {
       anonymize(event);
       // Bugsnag would queue the report until the network is back; false drops it.
-      return isConnected();
+      return isConnected().catch(() => false);
     },
   });
 }

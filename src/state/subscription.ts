@@ -42,8 +42,8 @@ const UNREACHABLE = 'The store could not be reached. Check your connection, then
 const NOT_COMPLETED =
   'The store did not complete the purchase. Check your connection and payment method, then try again.';
 
-export function fetchOffer(): Promise<Offer> {
-  return ask((store) => store.getOffer(), UNREACHABLE);
+export function useOffer(): UseQueryResult<Offer> {
+  return useStored([], ['offer'], () => billing().getOffer());
 }
 
 export async function subscribe(): Promise<StoreAnswer> {
