@@ -18,7 +18,7 @@ import type { Entitlement } from '@core/model';
 import type { Billing, KeepEntitlement, Offer, PurchaseOutcome } from './billingTypes';
 import { buildSettings } from './buildSettings';
 
-type EitherPurchase = Purchase & Partial<PurchaseAndroid & PurchaseIOS>;
+type EitherPurchase = Purchase & Partial<Omit<PurchaseAndroid & PurchaseIOS, keyof Purchase>>;
 
 const sku = buildSettings.productId;
 

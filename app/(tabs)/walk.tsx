@@ -1,0 +1,1 @@
+export { WalkTabScreen as default } from '@features/walkTab/WalkTabScreen';
