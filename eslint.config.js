@@ -67,5 +67,10 @@ module.exports = [
     },
   },
   { files: ['**/*.js', 'tools/**', 'bench/**'], languageOptions: { globals: globals.node } },
-  { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: TESTS,
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    // A test relaunches the app by resetting its modules and requiring them again.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ];
