@@ -1,6 +1,7 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { Course, TrackPoint, Walk, WalkState } from '@core/model';
+import type { Measured } from '@core/session/measured';
 
 /** Selects a `WalkRow` from the `walks` table. */
 export const WALK_COLUMNS = `id, route_id AS routeId, repeats_walk_id AS repeatsWalkId, reversed,
@@ -9,12 +10,6 @@ export const WALK_COLUMNS = `id, route_id AS routeId, repeats_walk_id AS repeats
   avg_cadence AS avgCadence, splits, state`;
 
 export type WalkRow = Omit<Walk, 'reversed' | 'splits'> & { reversed: number; splits: string };
-
-/** What the recorder measures, as against what the walk was started with. */
-export type Measured = Omit<
-  Walk,
-  'id' | 'routeId' | 'repeatsWalkId' | 'reversed' | 'startedAt' | 'state'
->;
 
 export function walkFrom(row: WalkRow): Walk {
   return { ...row, reversed: row.reversed === 1, splits: JSON.parse(row.splits) };
@@ -76,9 +71,8 @@ export async function writeLiveState(
   state: WalkState,
 ): Promise<void> {
   await db.runAsync(
-    `UPDATE walks SET state = ?1 WHERE id = ?2 AND state IN ('recording', 'paused') AND state != ?1`,
-    state,
-    id,
+    `UPDATE walks SET state = ? WHERE id = ? AND state IN ('recording', 'paused') AND state != ?`,
+    [state, id, state],
   );
 }
 
@@ -93,6 +87,18 @@ export async function listUnsavedWalks(db: SQLiteDatabase): Promise<Walk[]> {
     `SELECT ${WALK_COLUMNS} FROM walks WHERE state = 'finished' ORDER BY started_at DESC`,
   );
   return rows.map(walkFrom);
+}
+
+/** The newest finished walk whose summary the walker has not yet left. */
+export async function findWaitingWalk(db: SQLiteDatabase): Promise<string | null> {
+  const row = await db.getFirstAsync<{ id: string }>(
+    `SELECT id FROM walks WHERE state = 'finished' AND NOT set_aside ORDER BY started_at DESC`,
+  );
+  return row?.id ?? null;
+}
+
+export async function writeSetAside(db: SQLiteDatabase, id: string): Promise<void> {
+  await db.runAsync(`UPDATE walks SET set_aside = 1 WHERE id = ? AND state = 'finished'`, id);
 }
 
 /** The course that the walk followed, or null for a free walk. */

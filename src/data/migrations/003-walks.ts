@@ -14,6 +14,8 @@ CREATE TABLE walks (
   steps INTEGER,
   avg_cadence REAL,
   state TEXT NOT NULL CHECK (state IN ('recording', 'paused', 'finished', 'saved', 'discarded')),
+  -- The walker has left this walk's summary, so a launch no longer leads back to it.
+  set_aside INTEGER NOT NULL DEFAULT 0,
   sketch TEXT NOT NULL DEFAULT '',
   splits TEXT NOT NULL
 );
@@ -47,6 +49,7 @@ CREATE TABLE recording (
   id INTEGER PRIMARY KEY CHECK (id = 1),
   walk_id TEXT NOT NULL REFERENCES walks (id) ON DELETE CASCADE,
   point_count INTEGER NOT NULL,
+  marks TEXT NOT NULL,
   state TEXT NOT NULL
 );
 

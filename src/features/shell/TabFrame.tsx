@@ -1,3 +1,4 @@
+import { ReturnToWalk } from '@features/walk/ReturnToWalk';
 import { FONT } from '@ui/fonts';
 import { usePalette } from '@ui/theme';
 import { Tabs } from 'expo-router';
@@ -20,6 +21,7 @@ function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
   const ground = { backgroundColor: palette.card, borderColor: palette.rule };
   return (
     <View>
+      <ReturnToWalk />
       <View role="tablist" style={[styles.bar, ground, { paddingBottom: insets.bottom }]}>
         {TABS.map(({ name, title, icon }) => {
           const selected = state.routes[state.index]?.name === name;

@@ -1,0 +1,1 @@
+export { LiveWalkScreen as default } from '@features/walk/LiveWalkScreen';

@@ -1,0 +1,2 @@
+export { SimulatorBar } from './simulator/SimulatorBar';
+export { SourceDialog } from './simulator/SourceDialog';
