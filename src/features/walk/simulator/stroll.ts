@@ -13,7 +13,7 @@ export async function strollOnTheHeath(): Promise<LatLon[] | undefined> {
   const start = BUNDLED_AREA.centre;
   const packages = await packagesTouching(bboxAround(start, searchRadiusM(TARGET)));
   const network = joinGraphs(packages.map((stored) => stored.graphBytes()));
-  const search = findLoops(network, { start, target: TARGET, variation: 0 });
+  const search = findLoops(network, { start, target: TARGET });
   let step = search.next();
   while (!step.done) step = search.next();
   return step.value[0]?.geometry;
