@@ -63,5 +63,7 @@ export const reminders: Reminders = {
 
   async openSettings() {
     setState({ access: 'exact' });
+    // As if the user had come back from the phone's settings.
+    document.dispatchEvent(new Event('visibilitychange'));
   },
 };

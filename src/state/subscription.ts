@@ -20,9 +20,13 @@ function billing(): Billing {
   }));
 }
 
+async function checkStore(): Promise<void> {
+  await billing().getEntitlement();
+}
+
 /** Picks up purchases, renewals and lapses. While the store is silent, its last answer stands. */
 export function subscriptionAtLaunch(): void {
-  nowAndOnReturn(async () => billing().getEntitlement());
+  nowAndOnReturn(checkStore);
 }
 
 async function ask<T>(request: (store: Billing) => Promise<T>, failure: string): Promise<T> {

@@ -10,12 +10,12 @@ const SIZE = 112;
 const STROKE = 10;
 const RADIUS = (SIZE - STROKE) / 2;
 const ROUND = 2 * Math.PI * RADIUS;
-/** The ring's hole holds a line of this many characters at one point of type size. */
+/** The type size times the number of characters that fits inside the ring. */
 const ROOM = 140;
 
 export function GoalRing(props: { progress: GoalProgress; label: string }): ReactElement {
   const { fraction, complete, done, target } = props.progress;
-  const { green, greenWash, well } = usePalette();
+  const { green, greenWash, rule } = usePalette();
   const circle = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE };
   const text = `${done}/${target}`;
   const fontSize = Math.min(26, ROOM / text.length);
@@ -30,7 +30,7 @@ export function GoalRing(props: { progress: GoalProgress; label: string }): Reac
       style={styles.ring}
     >
       <Svg width={SIZE} height={SIZE} style={styles.drawing}>
-        <Circle {...circle} stroke={well} fill={complete ? greenWash : 'none'} />
+        <Circle {...circle} stroke={rule} fill={complete ? greenWash : 'none'} />
         {fraction > 0 && (
           <Circle
             {...circle}

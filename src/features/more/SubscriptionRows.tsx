@@ -20,7 +20,7 @@ export function SubscriptionRows(): ReactElement {
       <Loaded query={useSaveAllowance()}>
         {(allowance) => (
           <ListRow
-            icon={allowance.unlimited ? 'check-decagram' : 'infinity'}
+            icon={allowance.unlimited ? 'check-decagram' : 'ticket-outline'}
             title={allowance.unlimited ? 'Subscribed' : 'Free plan'}
             note={allowanceText(allowance) + (allowance.unlimited ? until : '')}
             onPress={() => router.push('/paywall')}

@@ -4,7 +4,7 @@ import { saveWalk, useSaveAllowance } from '@state/saving';
 import { restoreSubscription, subscribe, useOffer } from '@state/subscription';
 import { ActionButton } from '@ui/ActionButton';
 import { Callout } from '@ui/Callout';
-import { Caption, Figure } from '@ui/Figure';
+import { Caption } from '@ui/Figure';
 import { Loaded } from '@ui/Loaded';
 import { goBack, Page } from '@ui/Page';
 import { CARD_RADIUS, GUTTER, usePalette } from '@ui/theme';
@@ -32,25 +32,20 @@ function AnnualPlan({ offer }: { offer: ReturnType<typeof useOffer> }): ReactEle
   const { card, rule, softInk } = usePalette();
   return (
     <View style={[styles.plan, { backgroundColor: card, borderColor: rule }]}>
+      <Caption>Annual plan</Caption>
       {offer.data ? (
-        <Figure
-          label="Annual plan"
-          size="large"
-          amount={{ value: offer.data.price, unit: 'a year' }}
-        />
+        <Text variant="headlineLarge">
+          {offer.data.price}
+          <Text variant="titleMedium">{' a\u00a0year'}</Text>
+        </Text>
+      ) : offer.isFetching ? (
+        <ActivityIndicator aria-label="Asking the store for the price" style={styles.spinner} />
       ) : (
         <>
-          <Caption>Annual plan</Caption>
-          {offer.isFetching ? (
-            <ActivityIndicator aria-label="Asking the store for the price" style={styles.spinner} />
-          ) : (
-            <>
-              <Text variant="bodyLarge">The store did not give its price.</Text>
-              <ActionButton mode="outlined" onPress={() => void offer.refetch()}>
-                Try again
-              </ActionButton>
-            </>
-          )}
+          <Text variant="bodyLarge">The store did not give its price.</Text>
+          <ActionButton mode="outlined" onPress={() => void offer.refetch()}>
+            Try again
+          </ActionButton>
         </>
       )}
       <Text variant="bodyMedium" style={{ color: softInk }}>
@@ -127,6 +122,6 @@ function waitingWalkText(saved: number): string {
 const styles = StyleSheet.create({
   content: { padding: GUTTER, paddingTop: 8, gap: 14 },
   plan: { borderRadius: CARD_RADIUS, borderWidth: 1, padding: GUTTER, gap: 8 },
-  spinner: { alignSelf: 'flex-start', height: 35 },
+  spinner: { alignSelf: 'flex-start', height: 40 },
   others: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 });

@@ -10,6 +10,7 @@ import { useNow } from '@ui/useNow';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SectionList } from 'react-native';
+import { PretendAlarm } from './PretendNotifications';
 import { ScheduledRow } from './ScheduledRow';
 
 function sectionsOf(
@@ -40,6 +41,7 @@ export function ScheduledScreen(): ReactElement {
           ) : (
             <SectionList
               sections={sectionsOf(schedule, now)}
+              ListFooterComponent={PretendAlarm}
               stickySectionHeadersEnabled={false}
               renderSectionHeader={({ section }) => <ListHeading title={section.title} />}
               renderItem={({ item }) => <ScheduledRow entry={item} now={now} />}
