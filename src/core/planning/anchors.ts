@@ -10,8 +10,10 @@ export interface Leg {
 }
 
 /** An anchor is chosen by the mean cost of a metre on the way to it, plus these. Lower is better. */
-const OFF_LENGTH_WEIGHT = 2.5;
-const OFF_BEARING_WEIGHT = 1.2;
+const OFF_LENGTH_WEIGHT = 0.9;
+const OFF_BEARING_WEIGHT = 0.5;
+/** What the last path is like says what the walk on from there will be like. */
+const ARRIVAL_WEIGHT = 0.8;
 const USED_PENALTY = 0.8;
 /** Nodes nearer or farther than these shares of the leg are not looked at. */
 const NEAREST = 0.4;
@@ -35,12 +37,15 @@ export function pickAnchor(patch: Patch, tree: Tree, leg: Leg, uses: Uint8Array)
     const share = metres / legM;
     if (share < NEAREST || share > FARTHEST) continue;
     const progress = ((x[node]! - rootX) * east + (y[node]! - rootY) * north) / metres;
-    const score =
+    let score =
       cost[node]! / metres +
       OFF_LENGTH_WEIGHT * (share < 1 ? 1 - share : share - 1) +
       OFF_BEARING_WEIGHT * (1 - progress) +
       USED_PENALTY * uses[node]!;
     if (score >= bestScore) continue;
+    const link = via[node]! >> 1;
+    score += (ARRIVAL_WEIGHT * patch.cost[link]!) / patch.lengthM[link]!;
+    if (!(score < bestScore)) continue;
     best = node;
     bestScore = score;
   }

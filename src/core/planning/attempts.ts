@@ -1,10 +1,10 @@
 import { NONE } from '../graph/network';
-import { type Leg, pickAnchor } from './anchors';
+import { pickAnchor } from './anchors';
 import { type Candidate, closeLoops } from './closings';
 import { CENTRE, type Patch } from './patch';
 import type { Aim } from './scoring';
 import { emptyTrail, extend, type Trail } from './trail';
-import { growTree, reprice, type Tree, wayTo } from './tree';
+import { type Growth, growTree, reprice, type Tree, wayTo } from './tree';
 import type { Work } from './work';
 
 /** What the attempts of one request share. */
@@ -17,24 +17,40 @@ export interface Search {
   /** The length of the longest of them. */
   extentM: number;
   anchorUses: Uint8Array;
+  /** The trails that loops have been closed from. */
+  tried: Set<string>;
   /** Nodes settled so far: the measure of work that, unlike time, is the same on every phone. */
   work: number;
 }
 
-/** The first attempts are quick triangles: out to one anchor, across, and home by the first tree. */
+/** The trail of an attempt: its share of the loop, in how many legs, and where it sets off. */
+interface Outing {
+  share: number;
+  legs: number;
+  bearing: number;
+}
+
+/** The first attempts come home by the first tree. Later ones search for the way home afresh. */
 export const QUICK_ATTEMPTS = 6;
-const QUICK_LEG_SHARE = 0.3;
 const QUICK_CLOSINGS = 3;
-/** Later ones vary the legs, and search for the way home afresh. */
-const LEG_SHARES = { least: 0.08, most: 0.42 };
 const THOROUGH_CLOSINGS = 8;
-/** A trail is given another leg while it is shorter than this share of the loop. */
-const CHAIN_UNTIL_SHARE = 0.5;
-const MAX_LEGS = 12;
-/** Each of the two trees that close a loop covers at most this share of what remains. */
-const TREE_REACH_SHARE = 0.65;
-/** In a small area a leg is at most this share of the longest way from the start. */
-const LEG_EXTENT_SHARE = 0.7;
+/** One leg makes a wide triangle. More, and shorter, let a loop stay inside a park. */
+const QUICK_OUTINGS = [
+  { share: 0.3, legs: 1 },
+  { share: 0.45, legs: 2 },
+  { share: 0.55, legs: 3 },
+];
+const TRAIL_SHARES = { least: 0.1, most: 0.65 };
+const MOST_VARIED_LEGS = 3;
+/** A tree that closes a loop covers at most this share of what remains, and the first this much of all. */
+const CLOSING_REACH_SHARE = 0.6;
+const HOME_REACH_SHARE = 0.42;
+/** In an area too small for the target, a leg and the closing are at most these shares of its extent. */
+const LEG_EXTENT_SHARE = 0.6;
+const CLOSING_EXTENT_SHARE = 1.8;
+const MAX_LEGS = 14;
+/** What each crossing or curl adds to a loop's score. */
+const KNOT_SCORE = 0.2;
 
 /** Multiples of these, modulo 1, spread evenly however many are taken. */
 const GOLDEN = 0.618034;
@@ -47,11 +63,20 @@ function farthestM({ order, count, lengthM }: Tree): number {
 }
 
 export function* beginSearch(patch: Patch, aim: Aim): Work<Search> {
-  const start = emptyTrail(patch);
-  const limits = { reachM: aim.mostM / 2, goal: CENTRE, budgetM: aim.mostM };
+  const start = emptyTrail(patch, KNOT_SCORE * aim.lengthM);
+  const limits = { reachM: HOME_REACH_SHARE * aim.mostM, goal: CENTRE, budgetM: aim.mostM };
   const home = yield* growTree(patch, { root: CENTRE, arrival: NONE, trail: start, ...limits });
   const anchorUses = new Uint8Array(patch.nodeCount);
-  return { patch, aim, start, home, extentM: farthestM(home), anchorUses, work: home.count };
+  return {
+    patch,
+    aim,
+    start,
+    home,
+    extentM: farthestM(home),
+    anchorUses,
+    tried: new Set(['']),
+    work: home.count,
+  };
 }
 
 /** The loops that go out by one cheapest way and come back by another. */
@@ -59,49 +84,58 @@ export function directLoops({ patch, aim, start, home }: Search): Work<Candidate
   return closeLoops(patch, aim, { trail: start, onward: home, home }, THOROUGH_CLOSINGS);
 }
 
-function* growFrom(search: Search, trail: Trail, root: number, goal: number): Work<Tree> {
-  const budgetM = search.aim.mostM - trail.lengthM;
-  const arrival = root === trail.tip ? trail.arcs[trail.arcs.length - 1]! : NONE;
-  const reachM = TREE_REACH_SHARE * budgetM;
-  const tree = yield* growTree(search.patch, { root, arrival, trail, reachM, goal, budgetM });
+function outingOf(number: number): Outing {
+  const bearing = 2 * Math.PI * GOLDEN * number;
+  if (number < QUICK_ATTEMPTS) return { ...QUICK_OUTINGS[number % QUICK_OUTINGS.length]!, bearing };
+  const { least, most } = TRAIL_SHARES;
+  const share = least + (most - least) * ((number * SILVER) % 1);
+  return { share, legs: 1 + (number % MOST_VARIED_LEGS), bearing };
+}
+
+function* grow(search: Search, growth: Omit<Growth, 'budgetM'>): Work<Tree> {
+  const budgetM = search.aim.mostM - growth.trail.lengthM;
+  const tree = yield* growTree(search.patch, { ...growth, budgetM });
   search.work += tree.count;
+  yield;
   return tree;
 }
 
-/** Lays a trail out through one anchor after another, and closes loops from each. */
-export function* attempt(search: Search, number: number): Work<Candidate[]> {
+function growOnward(search: Search, trail: Trail, reachM: number): Work<Tree> {
+  const arrival = trail.arcs[trail.arcs.length - 1] ?? NONE;
+  return grow(search, { root: trail.tip, arrival, trail, reachM, goal: CENTRE });
+}
+
+function* layTrail(search: Search, outing: Outing, side: number): Work<Trail> {
   const { patch, aim, home, extentM, anchorUses } = search;
-  const isQuick = number < QUICK_ATTEMPTS;
-  const { least, most } = LEG_SHARES;
-  const legShare = isQuick ? QUICK_LEG_SHARE : least + (most - least) * ((number * SILVER) % 1);
-  const leg: Leg = {
-    lengthM: Math.min(legShare * aim.lengthM, LEG_EXTENT_SHARE * extentM),
-    bearing: 2 * Math.PI * (isQuick ? number / QUICK_ATTEMPTS : number * GOLDEN),
-  };
+  const trailM = Math.max(outing.share * aim.lengthM, aim.lengthM - CLOSING_EXTENT_SHARE * extentM);
+  const legM = Math.min(trailM / outing.legs, LEG_EXTENT_SHARE * extentM);
   // Turning by this much after each leg would bring the trail round in one loop.
-  const turn = (number % 2 === 0 ? 2 : -2) * Math.PI * (leg.lengthM / aim.lengthM);
-
-  const found: Candidate[] = [];
+  const turn = side * 2 * Math.PI * (legM / aim.lengthM);
   let trail = search.start;
-  let onward = home;
-  for (let legs = 0; legs < MAX_LEGS; legs++) {
-    const anchor = pickAnchor(patch, onward, leg, anchorUses);
+  for (let legs = 0; legs < MAX_LEGS && trailM - trail.lengthM > legM / 2; legs++) {
+    const leg = { lengthM: legM, bearing: outing.bearing + legs * turn };
+    const tree = legs === 0 ? home : yield* growOnward(search, trail, legM);
+    const anchor = pickAnchor(patch, tree, leg, anchorUses);
     if (anchor === NONE) break;
-    trail = extend(patch, trail, wayTo(patch, onward, anchor));
-    onward = yield* growFrom(search, trail, anchor, CENTRE);
-    leg.bearing += turn;
-
-    const homeward = isQuick
-      ? reprice(patch, home, trail)
-      : yield* growFrom(search, trail, CENTRE, anchor);
-    const closings = isQuick ? QUICK_CLOSINGS : THOROUGH_CLOSINGS;
-    const loops = yield* closeLoops(patch, aim, { trail, onward, home: homeward }, closings);
-    found.push(...loops);
-    yield;
-    const leftM = aim.lengthM - trail.lengthM;
-    if (leftM < extentM * 2.5 && (isQuick || loops.some(({ fitsWell }) => fitsWell))) break;
-    if (leftM < extentM && trail.lengthM > CHAIN_UNTIL_SHARE * aim.lengthM) break;
-    leg.lengthM = Math.min(leg.lengthM, leftM / 2);
+    trail = extend(patch, trail, wayTo(patch, tree, anchor));
   }
-  return found;
+  return trail;
+}
+
+/** Lays a trail out through one anchor after another, and closes loops from its tip. */
+export function* attempt(search: Search, number: number): Work<Candidate[]> {
+  const { patch, aim } = search;
+  const trail = yield* layTrail(search, outingOf(number), number & 2 ? 1 : -1);
+  const route = trail.arcs.join();
+  if (search.tried.has(route)) return [];
+  search.tried.add(route);
+
+  const isQuick = number < QUICK_ATTEMPTS;
+  const reachM = CLOSING_REACH_SHARE * (aim.mostM - trail.lengthM);
+  const onward = yield* growOnward(search, trail, reachM);
+  const home = isQuick
+    ? reprice(patch, search.home, trail)
+    : yield* grow(search, { root: CENTRE, arrival: NONE, trail, reachM, goal: trail.tip });
+  const most = isQuick ? QUICK_CLOSINGS : THOROUGH_CLOSINGS;
+  return yield* closeLoops(patch, aim, { trail, onward, home }, most);
 }

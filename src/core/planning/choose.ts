@@ -1,23 +1,28 @@
-import type { Candidate } from './closings';
 import type { Patch } from './patch';
+
+interface Scored {
+  arcs: number[];
+  lengthM: number;
+  score: number;
+}
 
 export const MAX_LOOPS = 3;
 /** Two loops that share more than this are one choice. */
-const MOST_OVERLAP = 0.575;
+const MOST_OVERLAP = 0.585;
 /** Added to a loop's score for the share that it has in common with each one chosen before. */
-const OVERLAP_WEIGHT = 1.2;
+const OVERLAP_WEIGHT = 0.7;
 /** The best loop may leave no room for two good others, so this many are tried as the first. */
-const FIRSTS_TRIED = 12;
+const FIRSTS_TRIED = 40;
 
 /** Marks the links of a loop. */
-export function linksOf(patch: Patch, arcs: readonly number[]): Uint8Array {
+function linksOf(patch: Patch, arcs: readonly number[]): Uint8Array {
   const links = new Uint8Array(patch.linkCount);
   for (let i = 0; i < arcs.length; i++) links[arcs[i]! >> 1] = 1;
   return links;
 }
 
 /** The share of a loop that lies on the marked links. */
-function overlap({ lengthM }: Patch, loop: Candidate, links: Uint8Array): number {
+function overlap({ lengthM }: Patch, loop: Scored, links: Uint8Array): number {
   const { arcs } = loop;
   let sharedM = 0;
   for (let i = 0; i < arcs.length; i++) {
@@ -27,20 +32,20 @@ function overlap({ lengthM }: Patch, loop: Candidate, links: Uint8Array): number
   return sharedM / loop.lengthM;
 }
 
-export function isUnlike(patch: Patch, loop: Candidate, links: Uint8Array): boolean {
+export function isUnlike(patch: Patch, loop: Scored, links: Uint8Array): boolean {
   return overlap(patch, loop, links) <= MOST_OVERLAP;
 }
 
-interface Choice {
-  loops: Candidate[];
+interface Choice<T> {
+  loops: T[];
   total: number;
 }
 
-function completeFrom(patch: Patch, first: Candidate, pool: Candidate[]): Choice {
+function completeFrom<T extends Scored>(patch: Patch, first: T, pool: T[]): Choice<T> {
   const choice = { loops: [first], total: first.score };
   const marks = [linksOf(patch, first.arcs)];
   while (choice.loops.length < MAX_LOOPS) {
-    let best: Candidate | undefined;
+    let best: T | undefined;
     let bestScore = Infinity;
     for (const loop of pool) {
       if (loop.score >= bestScore) break;
@@ -49,7 +54,9 @@ function completeFrom(patch: Patch, first: Candidate, pool: Candidate[]): Choice
         const share = overlap(patch, loop, marks[i]!);
         score += share > MOST_OVERLAP ? Infinity : OVERLAP_WEIGHT * share;
       }
-      if (score < bestScore) [best, bestScore] = [loop, score];
+      if (score >= bestScore) continue;
+      best = loop;
+      bestScore = score;
     }
     if (!best) break;
     choice.loops.push(best);
@@ -59,9 +66,10 @@ function completeFrom(patch: Patch, first: Candidate, pool: Candidate[]): Choice
   return choice;
 }
 
-/** Up to three loops that score well and overlap little, from a pool in order of score. */
-export function chooseLoops(patch: Patch, pool: Candidate[]): Candidate[] {
-  let best: Choice = { loops: [], total: 0 };
+/** Up to three loops that score well and overlap little. Sorts the pool. */
+export function chooseLoops<T extends Scored>(patch: Patch, pool: T[]): T[] {
+  pool.sort((a, b) => a.score - b.score);
+  let best: Choice<T> = { loops: [], total: 0 };
   for (const first of pool.slice(0, FIRSTS_TRIED)) {
     if (best.loops.length === MAX_LOOPS && MAX_LOOPS * first.score >= best.total) break;
     const choice = completeFrom(patch, first, pool);

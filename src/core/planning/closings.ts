@@ -8,6 +8,7 @@ import { inBatches, type Work } from './work';
 export interface Candidate {
   arcs: number[];
   lengthM: number;
+  repeatedM: number;
   score: number;
   fitsWell: boolean;
 }
@@ -89,7 +90,7 @@ export function* closeLoops(
       const { arcs, lengthM, cost, reliefM, sweep, repeatedM } = extend(patch, trail, rest);
       const error = errorOf(aim, lengthM, reliefM);
       const score = scoreOf(error, lengthM, cost, sweep, repeatedM);
-      return { arcs, lengthM, score, fitsWell: fitsWell(error, lengthM, repeatedM) };
+      return { arcs, lengthM, repeatedM, score, fitsWell: fitsWell(error, lengthM, repeatedM) };
     })
     .filter(({ score }) => score < Infinity);
 }

@@ -34,8 +34,8 @@ interface Option extends Contact {
   cost: number;
 }
 
-/** The cost of each metre of the route left out. It is below that of any metre of path. */
-const DROPPED_COST = 0.6;
+/** The cost of each metre of the route left out. It is about that of the best of paths. */
+const DROPPED_COST = 0.4;
 /** The cost of each metre by which a branch lands outside its window, which is walked twice. */
 const OUT_OF_TURN_COST = 10;
 /** The cost of each metre between a junction and a recorded track, where no path is known. */

@@ -2,13 +2,14 @@ import type { Network } from '../graph/network';
 import { type Spot, startingSpot } from '../graph/snap';
 import type { LatLon, RouteShape, Target } from '../model';
 import { Refusal } from '../refusal';
-import { attempt, beginSearch, directLoops, QUICK_ATTEMPTS } from './attempts';
+import { attempt, beginSearch, directLoops, QUICK_ATTEMPTS, type Search } from './attempts';
 import { chooseLoops, isUnlike, MAX_LOOPS } from './choose';
 import type { Candidate } from './closings';
 import { linksUnder, type Loop, loopAlong } from './loop';
-import { patchAround } from './patch';
+import { type Patch, patchAround } from './patch';
 import { aimAt } from './scoring';
 import { lengthBand, loopRadiusM, START_REACH_M, targetLengthM } from './target';
+import { thereAndBack } from './thereAndBack';
 import type { Work } from './work';
 
 export interface LoopRequest {
@@ -16,6 +17,10 @@ export interface LoopRequest {
   target: Target;
   /** Loops already offered for this start and target. The answer is unlike each of them. */
   shown?: readonly RouteShape[];
+}
+
+interface Status {
+  progress: number;
 }
 
 export class NoPathNearby extends Refusal {}
@@ -28,7 +33,7 @@ const MAX_ATTEMPTS = 120;
 const MAX_WORK = 40_000;
 const MAX_WORK_PER_METRE = 8;
 /** Where the paths are few, the search goes on this far even when the choice is already good. */
-const LEAST_WORK = 2500;
+const LEAST_WORK = 1000;
 
 function snapStart(network: Network, { start, target }: LoopRequest): Spot {
   const lengthM = targetLengthM(target);
@@ -39,48 +44,62 @@ function snapStart(network: Network, { start, target }: LoopRequest): Spot {
   throw new NoPathNearby(`There is no public path within ${START_REACH_M} m of this start.`);
 }
 
-function* search(network: Network, request: LoopRequest, status: { done: number }): Work<Loop[]> {
-  const { target, shown = [] } = request;
-  const patch = yield* patchAround(network, snapStart(network, request), loopRadiusM(target));
-  const state = yield* beginSearch(patch, aimAt(target));
+/** Gives a function that keeps the candidates which are new, and unlike every loop shown before. */
+function* noveltyFilter(
+  patch: Patch,
+  shown: readonly RouteShape[],
+): Work<(loop: Candidate) => boolean> {
   const seen: Uint8Array[] = [];
   for (const loop of shown) {
     seen.push(linksUnder(patch, loop));
     yield;
   }
-
-  const pool: Candidate[] = [];
   const scores = new Set<number>();
-  const collect = (found: Candidate[]): void => {
-    for (const loop of found) {
-      if (!scores.has(loop.score) && seen.every((links) => isUnlike(patch, loop, links)))
-        pool.push(loop);
-      scores.add(loop.score);
-    }
+  return (loop) => {
+    if (scores.has(loop.score)) return false;
+    scores.add(loop.score);
+    return seen.every((links) => isUnlike(patch, loop, links));
   };
-  collect(yield* directLoops(state));
+}
 
-  const maxWork = MAX_WORK + MAX_WORK_PER_METRE * targetLengthM(target);
-  let chosen: Candidate[] = [];
-  for (let made = 1; made <= MAX_ATTEMPTS; made++) {
-    collect(yield* attempt(state, made - 1));
-    const isSpent = made === MAX_ATTEMPTS || (made >= QUICK_ATTEMPTS && state.work >= maxWork);
-    status.done = made / (made + QUICK_ATTEMPTS / 2);
-    const endsRound = made >= QUICK_ATTEMPTS && (made - QUICK_ATTEMPTS) % ATTEMPTS_PER_ROUND === 0;
-    if (!isSpent && (!endsRound || state.work < LEAST_WORK)) continue;
-    chosen = chooseLoops(
-      patch,
-      pool.sort((a, b) => a.score - b.score),
-    );
-    if (isSpent || chosen.filter(({ fitsWell }) => fitsWell).length === MAX_LOOPS) break;
+/** Makes attempts until three loops fit well, or the work allowed is spent. */
+function* bestCandidates(
+  search: Search,
+  isNew: (loop: Candidate) => boolean,
+  status: Status,
+): Work<Candidate[]> {
+  const pool = (yield* directLoops(search)).filter(isNew);
+  const maxWork = MAX_WORK + MAX_WORK_PER_METRE * search.aim.lengthM;
+  for (let made = 1; ; made++) {
+    pool.push(...(yield* attempt(search, made - 1)).filter(isNew));
+    status.progress = made / (made + QUICK_ATTEMPTS / 2);
+    if (made < QUICK_ATTEMPTS) continue;
+    const isSpent = made === MAX_ATTEMPTS || search.work >= maxWork;
+    const endsRound = (made - QUICK_ATTEMPTS) % ATTEMPTS_PER_ROUND === 0;
+    if (!isSpent && (!endsRound || search.work < LEAST_WORK)) continue;
+
+    const chosen = chooseLoops(search.patch, pool);
+    if (isSpent || chosen.filter(({ fitsWell }) => fitsWell).length === MAX_LOOPS) return chosen;
   }
+}
 
-  const { leastM, mostM } = lengthBand(target);
+function* plan(network: Network, request: LoopRequest, status: Status): Work<Loop[]> {
+  const { target, shown = [] } = request;
+  const spot = snapStart(network, request);
+  const aim = aimAt(target);
+  const patch = yield* patchAround(network, spot, loopRadiusM(target));
+  const search = yield* beginSearch(patch, aim);
+  const chosen = yield* bestCandidates(search, yield* noveltyFilter(patch, shown), status);
+
   const loops: Loop[] = [];
-  for (const { arcs } of chosen) {
+  for (const { arcs, lengthM, repeatedM } of chosen) {
     yield;
-    loops.push(loopAlong(patch, arcs));
+    loops.push(loopAlong(patch, arcs, repeatedM / lengthM));
   }
+  if (loops.length === 0 && shown.length === 0)
+    loops.push(...(yield* thereAndBack(network, spot, aim, loopRadiusM(target))));
+  // The search trusts the stored lengths of edges; this holds it to the length of the line itself.
+  const { leastM, mostM } = lengthBand(target);
   return loops.filter(({ lengthM }) => lengthM >= leastM && lengthM <= mostM);
 }
 
@@ -89,11 +108,11 @@ function* search(network: Network, request: LoopRequest, status: { done: number 
  * every few milliseconds; to cancel, stop asking. The same request always gives the same loops.
  */
 export function* findLoops(network: Network, request: LoopRequest): Generator<number, Loop[]> {
-  const status = { done: 0 };
-  const work = search(network, request, status);
+  const status = { progress: 0 };
+  const work = plan(network, request, status);
   for (;;) {
     const step = work.next();
     if (step.done) return step.value;
-    yield status.done;
+    yield status.progress;
   }
 }

@@ -9,6 +9,8 @@ export interface Loop extends RouteShape {
   greenShare: number;
   watersideShare: number;
   mainRoadShare: number;
+  /** The share walked for the second time: one half for a walk there and back. */
+  repeatedShare: number;
   stepsM: number;
 }
 
@@ -28,17 +30,24 @@ function metresOf(patch: Patch, arcs: readonly number[], shares: Uint8Array): nu
   return total / FULL_SHARE;
 }
 
-export function loopAlong(patch: Patch, arcs: readonly number[]): Loop {
+/** The loop whose scenery is that of `arcs`. Its line is theirs too, unless another is given. */
+export function loopAlong(
+  patch: Patch,
+  arcs: readonly number[],
+  repeatedShare: number,
+  line = lineOf(patch, arcs),
+): Loop {
   const { green, waterside, mainRoad, steps } = patch.network;
-  const shape = shapeAlong(lineOf(patch, arcs));
-  const shareOf = (shares: Uint8Array) =>
-    Math.min(1, metresOf(patch, arcs, shares) / shape.lengthM);
+  const shape = shapeAlong(line);
+  const arcsM = arcs.reduce((sum, arc) => sum + patch.lengthM[arc >> 1]!, 0);
+  const shareOf = (shares: Uint8Array) => Math.min(1, metresOf(patch, arcs, shares) / arcsM);
   return {
     ...shape,
     greenShare: shareOf(green),
     watersideShare: shareOf(waterside),
     mainRoadShare: shareOf(mainRoad),
-    stepsM: metresOf(patch, arcs, steps),
+    repeatedShare,
+    stepsM: shareOf(steps) * shape.lengthM,
   };
 }
 

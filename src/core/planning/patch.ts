@@ -97,7 +97,10 @@ function linker(patch: Patch, flood: Flood, junctions: number[], numbers: Int32A
       patch.y[i + 1] = y[junction]!;
       for (let out = firstArc[junction]!; out !== NONE; out = nextArc[out]!) {
         if (isOpen[out >> 1] === 0) continue;
-        let [length, cost, relief, sweep] = [0, 0, 0, 0];
+        let length = 0;
+        let cost = 0;
+        let relief = 0;
+        let sweep = 0;
         let arc = out;
         let node = junction;
         for (;;) {

@@ -18,10 +18,10 @@ const SLIGHT_REPEAT = 0.045;
 const MOST_REPEAT = 0.45;
 
 /** A score is the mean cost of a metre, plus these. Lower is better. */
-const CLOSE_ERROR_WEIGHT = 20;
+const CLOSE_ERROR_WEIGHT = 14;
 const FAR_ERROR_WEIGHT = 8;
 const POOR_FIT_PENALTY = 2;
-const THINNESS_WEIGHT = 1.2;
+const THINNESS_WEIGHT = 0.9;
 
 /** Keeps a loop inside its band however its length is measured. */
 const BAND_MARGIN = 0.003;
@@ -42,11 +42,15 @@ export function aimAt(target: Target): Aim {
   };
 }
 
-/** By what share a loop misses its target. */
-export function errorOf(aim: Aim, lengthM: number, reliefM: number): number {
+/** By what share a loop overshoots its target; negative if it falls short. */
+export function missOf(aim: Aim, lengthM: number, reliefM: number): number {
   const effort = (lengthM + aim.metresPerRelief * reliefM) / aim.lengthM;
   const steep = lengthM / (aim.leastM * STEEP_AIM);
-  return Math.abs((effort < steep ? effort : steep) - 1);
+  return (effort < steep ? effort : steep) - 1;
+}
+
+export function errorOf(aim: Aim, lengthM: number, reliefM: number): number {
+  return Math.abs(missOf(aim, lengthM, reliefM));
 }
 
 export function fitsWell(error: number, lengthM: number, repeatedM: number): boolean {

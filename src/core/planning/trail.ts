@@ -17,14 +17,14 @@ export interface Trail {
   isWalked: Uint8Array;
   linkSurcharge: Float32Array;
   /** By node. */
-  nodeSurcharge: Float32Array;
+  isVisited: Uint8Array;
+  /** The cost of meeting the trail again, which is how a walk crosses itself or curls up. */
+  knotCost: number;
 }
 
 /** Added for each metre walked twice, and for each metre next to one already walked. */
 const REPEAT_COST = 10;
 const BESIDE_COST = 5;
-/** Added for coming back to a junction, which is how a walk crosses itself or curls up. */
-const REVISIT_COST = 60;
 
 function chargeBesides(patch: Patch, link: number, linkSurcharge: Float32Array): void {
   const { parts, partsUpto, linkOf, lengthM } = patch;
@@ -42,7 +42,7 @@ function chargeBesides(patch: Patch, link: number, linkSurcharge: Float32Array):
   }
 }
 
-export function emptyTrail({ linkCount, nodeCount }: Patch): Trail {
+export function emptyTrail({ linkCount, nodeCount }: Patch, knotCost = 0): Trail {
   return {
     arcs: [],
     tip: CENTRE,
@@ -53,7 +53,8 @@ export function emptyTrail({ linkCount, nodeCount }: Patch): Trail {
     repeatedM: 0,
     isWalked: new Uint8Array(linkCount),
     linkSurcharge: new Float32Array(linkCount),
-    nodeSurcharge: new Float32Array(nodeCount),
+    isVisited: new Uint8Array(nodeCount),
+    knotCost,
   };
 }
 
@@ -62,7 +63,7 @@ export function extend(patch: Patch, trail: Trail, arcs: readonly number[]): Tra
   const { tails, headings } = patch;
   const isWalked = new Uint8Array(trail.isWalked);
   const linkSurcharge = new Float32Array(trail.linkSurcharge);
-  const nodeSurcharge = new Float32Array(trail.nodeSurcharge);
+  const isVisited = new Uint8Array(trail.isVisited);
   let { tip, lengthM, cost, reliefM, sweep, repeatedM } = trail;
   let last = trail.arcs[trail.arcs.length - 1] ?? NONE;
   for (let i = 0; i < arcs.length; i++) {
@@ -71,17 +72,18 @@ export function extend(patch: Patch, trail: Trail, arcs: readonly number[]): Tra
     const metres = patch.lengthM[link]!;
     tip = tails[arc ^ 1]!;
     lengthM += metres;
-    cost += patch.cost[link]! + linkSurcharge[link]! + nodeSurcharge[tip]!;
+    cost += patch.cost[link]! + linkSurcharge[link]!;
     if (last !== NONE) cost += TURN_COSTS[(headings[arc]! - headings[last ^ 1]!) & 255]!;
     reliefM += patch.reliefM[link]!;
     sweep += patch.sweep[arc]!;
     if (isWalked[link]) repeatedM += metres;
+    else if (isVisited[tip]) cost += trail.knotCost;
     isWalked[link] = 1;
     linkSurcharge[link] = REPEAT_COST * metres;
-    nodeSurcharge[tip] = REVISIT_COST;
+    isVisited[tip] = 1;
     chargeBesides(patch, link, linkSurcharge);
     last = arc;
   }
   const totals = { tip, lengthM, cost, reliefM, sweep, repeatedM };
-  return { arcs: trail.arcs.concat(arcs), ...totals, isWalked, linkSurcharge, nodeSurcharge };
+  return { ...trail, ...totals, arcs: trail.arcs.concat(arcs), isWalked, linkSurcharge, isVisited };
 }

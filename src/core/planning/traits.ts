@@ -12,6 +12,9 @@ interface Trait {
 const LEAST_SHARE = 0.1;
 const NO_MAIN_ROAD = 0.01;
 const NO_STEPS_M = 1;
+/** Retracing this much matters more to a walker than anything else about the loop. */
+const MUCH_REPEATED = 0.2;
+const THERE_AND_BACK = 0.5;
 
 const percent = (share: number): string => `${Math.round(100 * share)}%`;
 const inParks = ({ greenShare }: Loop): string => `${percent(greenShare)} in parks and woods`;
@@ -47,20 +50,22 @@ const TRAITS: Trait[] = [
 
 function plainFacts(loop: Loop): string {
   const steps = loop.stepsM < NO_STEPS_M ? 'no steps' : 'some steps';
-  const facts = `${loop.greenShare >= LEAST_SHARE ? inParks(loop) : offRoads(loop)}, ${steps}`;
-  return facts[0]!.toUpperCase() + facts.slice(1);
+  return `${loop.greenShare >= LEAST_SHARE ? inParks(loop) : offRoads(loop)}, ${steps}`;
 }
 
 /** For each loop, one line on what sets it apart from the others, or else its plain facts. */
 export function distinguish(loops: readonly Loop[]): string[] {
   return loops.map((loop) => {
+    if (loop.repeatedShare >= THERE_AND_BACK) return `There and back, ${plainFacts(loop)}`;
+    if (loop.repeatedShare >= MUCH_REPEATED)
+      return `${percent(2 * loop.repeatedShare)} of the way is there and back`;
     const others = loops.filter((other) => other !== loop);
     const leads = ({ amount, noticeable, describe }: Trait) =>
       others.length > 0 &&
       others.every((other) => amount(loop) - amount(other) >= noticeable) &&
       describe(loop) !== null;
     const line = TRAITS.find(leads)?.describe(loop);
-    if (!line) return plainFacts(loop);
+    if (!line) return plainFacts(loop).replace(/^./, (first) => first.toUpperCase());
     const hasRoom = !line.includes(':') && loop.greenShare >= LEAST_SHARE;
     return hasRoom ? `${line}, ${inParks(loop)}` : line;
   });

@@ -40,7 +40,7 @@ function settler(patch: Patch, growth: Growth, tree: Tree): () => boolean {
   const { firstArc, nextArc, tails, headings, x, y } = patch;
   const { cost: linkCost, lengthM: linkM, reliefM: linkReliefM, sweep: arcSweep } = patch;
   const { root, trail, reachM, budgetM } = growth;
-  const { isWalked, linkSurcharge, nodeSurcharge } = trail;
+  const { isWalked, isVisited, linkSurcharge, knotCost } = trail;
   const { order, isReached, via, cost, lengthM, reliefM, sweep, repeatedM } = tree;
   const [goalX, goalY] = [x[growth.goal]!, y[growth.goal]!];
   const turnCosts = TURN_COSTS;
@@ -63,8 +63,13 @@ function settler(patch: Patch, growth: Growth, tree: Tree): () => boolean {
         const walkedM = (lengthM[node] = lengthM[parent]! + metres);
         reliefM[node] = reliefM[parent]! + linkReliefM[link]!;
         sweep[node] = sweep[parent]! + arcSweep[arrival]!;
-        repeatedM[node] = repeatedM[parent]! + isWalked[link]! * metres;
-        soFar = cost[node] = cost[node]! + nodeSurcharge[node]!;
+        let againM = repeatedM[parent]!;
+        if (isVisited[node]) {
+          if (isWalked[link]) againM += metres;
+          else cost[node]! += knotCost;
+        }
+        if (againM > 0) repeatedM[node] = againM;
+        soFar = cost[node]!;
         const east = x[node]! - goalX;
         const north = y[node]! - goalY;
         const spareM = budgetM - walkedM;
@@ -113,7 +118,7 @@ export function* growTree(patch: Patch, growth: Growth): Work<Tree> {
 export function reprice(patch: Patch, tree: Tree, trail: Trail): Tree {
   const { tails, lengthM } = patch;
   const { order, count, via, cost: plainCost } = tree;
-  const { isWalked, linkSurcharge, nodeSurcharge } = trail;
+  const { isWalked, isVisited, linkSurcharge, knotCost } = trail;
   const cost = new Float32Array(patch.nodeCount);
   const repeatedM = new Float32Array(patch.nodeCount);
   for (let i = 1; i < count; i++) {
@@ -121,7 +126,7 @@ export function reprice(patch: Patch, tree: Tree, trail: Trail): Tree {
     const arc = via[node]!;
     const link = arc >> 1;
     const parent = tails[arc]!;
-    const surcharge = linkSurcharge[link]! + nodeSurcharge[node]!;
+    const surcharge = linkSurcharge[link]! + (isVisited[node] && !isWalked[link] ? knotCost : 0);
     cost[node] = cost[parent]! + plainCost[node]! - plainCost[parent]! + surcharge;
     repeatedM[node] = isWalked[link] ? repeatedM[parent]! + lengthM[link]! : repeatedM[parent]!;
   }

@@ -1,12 +1,14 @@
 import type { Segment, Vertex } from './segments';
 import type { Setting } from './surroundings';
 
-const GREEN_FACTOR = 0.62;
-const WATERSIDE_FACTOR = 0.75;
+const GREEN_FACTOR = 0.3;
+const WATERSIDE_FACTOR = 0.65;
+/** Scenery discounts only this much of a metre's cost, so steps and driveways stay dear in a park. */
+const SCENIC_PART = 2;
 const CAR_PARK_FACTOR = 2.2;
 /** The least that a metre costs beside a main road, and on one. */
-const ROADSIDE_COST = 3.2;
-const MAIN_ROAD_COST = 4;
+const ROADSIDE_COST = 3.5;
+const MAIN_ROAD_COST = 5;
 /** Paid on stepping onto a main road and again on leaving it, so twice for a crossing. */
 const KERB_TOLL = 15;
 
@@ -15,9 +17,8 @@ const isOnMainRoad = ({ segments }: Vertex): boolean => segments.some(({ rule })
 /** A segment's length, weighted by how little a walker would enjoy it. */
 export function costOf(segment: Segment, setting: Setting): number {
   const { rule, lengthM, toll, from, to } = segment;
-  let perMetre = rule.cost;
-  if (setting.green) perMetre *= GREEN_FACTOR;
-  if (setting.waterside) perMetre *= WATERSIDE_FACTOR;
+  const scenery = (setting.green ? GREEN_FACTOR : 1) * (setting.waterside ? WATERSIDE_FACTOR : 1);
+  let perMetre = rule.cost - Math.min(rule.cost, SCENIC_PART) * (1 - scenery);
   if (setting.carPark) perMetre *= CAR_PARK_FACTOR;
   if (setting.roadside) perMetre = Math.max(perMetre, ROADSIDE_COST);
   if (rule.mainRoad) perMetre = Math.max(perMetre, MAIN_ROAD_COST);

@@ -2,7 +2,7 @@ import type { Tags } from '../osm';
 
 /** What a way's own tags say about walking it. */
 export interface WayRule {
-  /** The cost of a metre, where a metre of park path costs about 1. */
+  /** The cost of a metre, before its surroundings are counted. */
   cost: number;
   /** A cost for using the way at all, in the same unit. */
   toll: number;
@@ -35,14 +35,14 @@ const COST_BY_HIGHWAY: Record<string, number> = {
   tertiary: 2.5,
   steps: 3.5,
   platform: 4,
-  secondary: 4.2,
-  primary: 4.8,
-  trunk: 6,
+  secondary: 5.5,
+  primary: 6,
+  trunk: 7.5,
   corridor: 8,
   elevator: 8,
 };
 const SIDEWALK_COST = 1.8;
-const DRIVEWAY_COST = 5;
+const DRIVEWAY_COST = 5.5;
 const INDOOR_COST = 10;
 /** For a kind of way that is not listed above but is signed for walkers. */
 const UNLISTED_COST = 3;
