@@ -1,0 +1,1 @@
+export { WalkAgainScreen as default } from '@features/history/WalkAgainScreen';
