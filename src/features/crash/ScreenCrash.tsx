@@ -1,11 +1,10 @@
 import { reportCrash } from '@lib/crashReports';
 import { ActionButton } from '@ui/ActionButton';
-import { EmptyState } from '@ui/EmptyState';
 import { THEMES } from '@ui/theme';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useColorScheme } from 'react-native';
-import { ThemeProvider } from 'react-native-paper';
+import { Text, ThemeProvider } from 'react-native-paper';
 
 /**
  * Stands in for the screens after one of them throws. It brings its own theme, since the app's
@@ -20,16 +19,18 @@ export function ScreenCrash({ error, retry }: ErrorBoundaryProps): ReactElement 
         style={{ backgroundColor: theme.colors.background }}
         contentContainerStyle={styles.content}
       >
-        <EmptyState
-          icon="alert-outline"
-          title="This screen ran into a problem"
-          text="Your walks and routes are safe, and a walk in progress is still being recorded."
-        >
-          <ActionButton onPress={() => void retry()}>Back to the app</ActionButton>
-        </EmptyState>
+        <Text role="heading" variant="headlineSmall">
+          This screen ran into a problem
+        </Text>
+        <Text variant="bodyLarge">
+          Your walks and routes are safe, and a walk in progress is still being recorded.
+        </Text>
+        <ActionButton onPress={() => void retry()}>Back to the app</ActionButton>
       </ScrollView>
     </ThemeProvider>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', padding: 32, gap: 16 },
+});
