@@ -11,9 +11,9 @@ export interface Leg {
 
 /** An anchor is chosen by the mean cost of a metre on the way to it, plus these. Lower is better. */
 const OFF_LENGTH_WEIGHT = 0.9;
-const OFF_BEARING_WEIGHT = 0.5;
+const OFF_BEARING_WEIGHT = 0.35;
 /** What the last path is like says what the walk on from there will be like. */
-const ARRIVAL_WEIGHT = 0.8;
+const ARRIVAL_WEIGHT = 1.2;
 const USED_PENALTY = 0.8;
 /** Nodes nearer or farther than these shares of the leg are not looked at. */
 const NEAREST = 0.4;

@@ -4,7 +4,7 @@ import { type Candidate, closeLoops } from './closings';
 import { CENTRE, type Patch } from './patch';
 import type { Aim } from './scoring';
 import { emptyTrail, extend, type Trail } from './trail';
-import { type Growth, growTree, reprice, type Tree, wayTo } from './tree';
+import { type Growth, growTree, reprice, reversed, type Tree, wayTo } from './tree';
 import type { Work } from './work';
 
 /** What the attempts of one request share. */
@@ -31,7 +31,7 @@ interface Outing {
 }
 
 /** The first attempts come home by the first tree. Later ones search for the way home afresh. */
-export const QUICK_ATTEMPTS = 6;
+export const QUICK_ATTEMPTS = 4;
 const QUICK_CLOSINGS = 3;
 const THOROUGH_CLOSINGS = 8;
 /** One leg makes a wide triangle. More, and shorter, let a loop stay inside a park. */
@@ -48,9 +48,11 @@ const HOME_REACH_SHARE = 0.42;
 /** In an area too small for the target, a leg and the closing are at most these shares of its extent. */
 const LEG_EXTENT_SHARE = 0.6;
 const CLOSING_EXTENT_SHARE = 1.8;
+
 const MAX_LEGS = 14;
+const REWORK_KEPT_SHARE = 0.5;
 /** What each crossing or curl adds to a loop's score. */
-const KNOT_SCORE = 0.2;
+const KNOT_SCORE = 0.15;
 
 /** Multiples of these, modulo 1, spread evenly however many are taken. */
 const GOLDEN = 0.618034;
@@ -122,15 +124,12 @@ function* layTrail(search: Search, outing: Outing, side: number): Work<Trail> {
   return trail;
 }
 
-/** Lays a trail out through one anchor after another, and closes loops from its tip. */
-export function* attempt(search: Search, number: number): Work<Candidate[]> {
-  const { patch, aim } = search;
-  const trail = yield* layTrail(search, outingOf(number), number & 2 ? 1 : -1);
+function* closeFrom(search: Search, trail: Trail, isQuick: boolean): Work<Candidate[]> {
+  const { patch, aim, tried } = search;
   const route = trail.arcs.join();
-  if (search.tried.has(route)) return [];
-  search.tried.add(route);
+  if (tried.has(route)) return [];
+  tried.add(route);
 
-  const isQuick = number < QUICK_ATTEMPTS;
   const reachM = CLOSING_REACH_SHARE * (aim.mostM - trail.lengthM);
   const onward = yield* growOnward(search, trail, reachM);
   const home = isQuick
@@ -138,4 +137,18 @@ export function* attempt(search: Search, number: number): Work<Candidate[]> {
     : yield* grow(search, { root: CENTRE, arrival: NONE, trail, reachM, goal: trail.tip });
   const most = isQuick ? QUICK_CLOSINGS : THOROUGH_CLOSINGS;
   return yield* closeLoops(patch, aim, { trail, onward, home }, most);
+}
+
+/** Lays a trail out through one anchor after another, and closes loops from its tip. */
+export function* attempt(search: Search, number: number): Work<Candidate[]> {
+  const trail = yield* layTrail(search, outingOf(number), number & 2 ? 1 : -1);
+  return yield* closeFrom(search, trail, number < QUICK_ATTEMPTS);
+}
+
+/** Keeps the last part of a loop and closes it anew, which irons out a detour to an anchor. */
+export function rework(search: Search, loop: Candidate): Work<Candidate[]> {
+  const { patch, start } = search;
+  let leftM = REWORK_KEPT_SHARE * loop.lengthM;
+  const kept = reversed(loop.arcs).filter((arc) => (leftM -= patch.lengthM[arc >> 1]!) > 0);
+  return closeFrom(search, extend(patch, start, kept), true);
 }

@@ -2,7 +2,7 @@ import type { Network } from '../graph/network';
 import { type Spot, startingSpot } from '../graph/snap';
 import type { LatLon, RouteShape, Target } from '../model';
 import { Refusal } from '../refusal';
-import { attempt, beginSearch, directLoops, QUICK_ATTEMPTS, type Search } from './attempts';
+import { attempt, beginSearch, directLoops, QUICK_ATTEMPTS, rework, type Search } from './attempts';
 import { chooseLoops, isUnlike, MAX_LOOPS } from './choose';
 import type { Candidate } from './closings';
 import { linksUnder, type Loop, loopAlong } from './loop';
@@ -28,7 +28,7 @@ export class NoPathNearby extends Refusal {}
 /** An island of path is passed over for a larger one unless it holds this many times the target. */
 const ROOMY_ISLAND = 3;
 /** While the choice is poor the search goes on, in rounds, up to these limits. */
-const ATTEMPTS_PER_ROUND = 4;
+const ATTEMPTS_PER_ROUND = 2;
 const MAX_ATTEMPTS = 120;
 const MAX_WORK = 40_000;
 const MAX_WORK_PER_METRE = 8;
@@ -79,7 +79,9 @@ function* bestCandidates(
     if (!isSpent && (!endsRound || search.work < LEAST_WORK)) continue;
 
     const chosen = chooseLoops(search.patch, pool);
-    if (isSpent || chosen.filter(({ fitsWell }) => fitsWell).length === MAX_LOOPS) return chosen;
+    if (!isSpent && chosen.filter(({ fitsWell }) => fitsWell).length < MAX_LOOPS) continue;
+    for (const loop of chosen) pool.push(...(yield* rework(search, loop)).filter(isNew));
+    return chooseLoops(search.patch, pool);
   }
 }
 

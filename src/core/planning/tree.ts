@@ -1,6 +1,5 @@
-import FlatQueue from 'flatqueue';
-
 import { NONE } from '../graph/network';
+import { bucketQueue } from './bucketQueue';
 import type { Patch } from './patch';
 import type { Trail } from './trail';
 import { TURN_COSTS } from './turns';
@@ -44,13 +43,13 @@ function settler(patch: Patch, growth: Growth, tree: Tree): () => boolean {
   const { order, isReached, via, cost, lengthM, reliefM, sweep, repeatedM } = tree;
   const [goalX, goalY] = [x[growth.goal]!, y[growth.goal]!];
   const turnCosts = TURN_COSTS;
-  const queue = new FlatQueue<number>();
-  queue.push(root, 0);
+  const { push, pop } = bucketQueue(tails.length + 1);
+  push(root, 0);
 
   return () => {
     for (let left = BATCH; left > 0; left--) {
-      const node = queue.pop();
-      if (node === undefined) return false;
+      const node = pop();
+      if (node === NONE) return false;
       if (isReached[node]) continue;
       isReached[node] = 1;
       order[tree.count++] = node;
@@ -87,7 +86,7 @@ function settler(patch: Patch, growth: Growth, tree: Tree): () => boolean {
         if (known !== 0 && total >= known) continue;
         cost[head] = total;
         via[head] = arc;
-        queue.push(head, total);
+        push(head, total);
       }
     }
     return true;
