@@ -1,0 +1,1 @@
+export { LoopCompareScreen as default } from '@features/plan/LoopCompareScreen';

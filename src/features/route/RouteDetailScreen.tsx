@@ -1,0 +1,101 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { bboxOf } from '@core/geo/bounds';
+import { courseMarkers } from '@core/map/courseMarkers';
+import type { LatLon, Route } from '@core/model';
+import { distanceIn, durationText, spell } from '@core/units';
+import { WalkMap, type WalkMapHandle } from '@features/map/WalkMap';
+import { attempt, notify } from '@state/notices';
+import { toggleFavorite, useDrafts, useStoredRoute } from '@state/routes';
+import { useSettings } from '@state/settings';
+import { addStop } from '@state/stops';
+import { Loaded } from '@ui/Loaded';
+import { MapRail, RoundButton } from '@ui/MapRail';
+import { goBack, Page } from '@ui/Page';
+
+import { RouteCard } from './RouteCard';
+import { RouteMenu } from './RouteMenu';
+
+const MARGIN = 12;
+
+function RouteDetail({ route, saved }: { route: Route; saved: boolean }): ReactElement {
+  const { id, geometry, skips, favorite } = route;
+  const map = useRef<WalkMapHandle>(null);
+  const insets = useSafeAreaInsets();
+  const units = useSettings((settings) => settings.units);
+  const [cardHeight, setCardHeight] = useState(0);
+  const [moved, setMoved] = useState(false);
+  const fit = useMemo(() => bboxOf(geometry), [geometry]);
+  const showPoint = useCallback((at: LatLon | null) => map.current?.setCursor(at), []);
+
+  async function add(at: LatLon): Promise<void> {
+    const { lengthM, estDurationS } = await addStop(id, at);
+    notify(`Stop added. Now ${spell(distanceIn(units, lengthM))}, ${durationText(estDurationS)}.`);
+  }
+
+  const bottom = insets.bottom + MARGIN;
+  return (
+    <View style={styles.fill}>
+      <WalkMap
+        ref={map}
+        label="Map of the route"
+        lines={[{ id, points: geometry, skips, look: 'track', arrows: true }]}
+        markers={courseMarkers(route)}
+        camera={moved ? null : { fit }}
+        padding={{ top: insets.top + MARGIN, bottom: bottom + cardHeight }}
+        onPress={(at) => void attempt(() => add(at))}
+        onUserMove={() => setMoved(true)}
+      />
+      <MapRail side="left">
+        <RoundButton icon="arrow-left" label="Back" onPress={goBack} />
+      </MapRail>
+      <MapRail>
+        <RouteMenu route={route} saved={saved} />
+        <RoundButton
+          icon={favorite ? 'heart' : 'heart-outline'}
+          label={favorite ? 'Remove from favorites' : 'Add to favorites'}
+          active={favorite}
+          onPress={() => void attempt(() => toggleFavorite(id))}
+        />
+        {moved && (
+          <RoundButton
+            icon="fit-to-screen-outline"
+            label="Show the whole route"
+            onPress={() => setMoved(false)}
+          />
+        )}
+      </MapRail>
+      <View style={[styles.overlay, { marginTop: insets.top, marginBottom: bottom }]}>
+        <RouteCard route={route} saved={saved} onPoint={showPoint} onHeight={setCardHeight} />
+      </View>
+    </View>
+  );
+}
+
+export function RouteDetailScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const draft = useDrafts(({ drafts }) => drafts.find((route) => route.id === id));
+  const stored = useStoredRoute(id);
+  const route = draft ?? stored.data;
+  if (route) return <RouteDetail key={id} route={route} saved={!!stored.data} />;
+  return (
+    <Page title="Route">
+      <Loaded query={stored} missing="This route was deleted, or never saved.">
+        {() => null}
+      </Loaded>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  overlay: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    marginHorizontal: MARGIN,
+    pointerEvents: 'box-none',
+  },
+});
