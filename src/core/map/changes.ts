@@ -2,8 +2,8 @@ import type { LatLon } from '../model';
 import type { AppMessage, LineStyle } from './messages';
 import type { MapLine, Scene } from './scene';
 
-/** How far back from its end a track can change without being sent again whole. */
-const TRACK_TAIL = 64;
+/** How far back from its end an array may be changed in place. */
+const TAIL = 64;
 const PARTS = [
   'theme',
   'padding',
@@ -20,8 +20,8 @@ interface SentLine {
   style: string;
   walkedM: number;
   count: number;
-  first: LatLon | undefined;
-  /** The last points sent: all of them, except for a track. */
+  points: readonly LatLon[];
+  /** A copy of the last points sent. */
   tail: readonly LatLon[];
 }
 
@@ -35,12 +35,14 @@ const bare = ({ lat, lon }: LatLon): LatLon => ({
 });
 
 function pointsStillRight(sent: SentLine, points: readonly LatLon[]): number {
-  if (!same(sent.first, points[0])) return 0;
   const from = sent.count - sent.tail.length;
-  if (from === 0 && sent.tail === points) return sent.count;
-  let kept = from;
+  let kept = 0;
+  // In the same array, only the end can have changed. If all of that has, trust none of it.
+  if (points === sent.points) kept = same(sent.tail[0], points[from]) ? from : 0;
+  else while (kept < from && same(sent.points[kept], points[kept])) kept++;
+  if (kept < from) return kept;
   while (kept < sent.count && same(sent.tail[kept - from], points[kept])) kept++;
-  return kept > from ? kept : 0;
+  return kept;
 }
 
 /** Remembers what a page has been told, and works out the least that brings it up to date. */
@@ -79,8 +81,8 @@ export class SceneChanges {
       style: JSON.stringify(style),
       walkedM,
       count: points.length,
-      first: points[0],
-      tail: look === 'track' ? points.slice(-TRACK_TAIL) : points,
+      points,
+      tail: points.slice(-TAIL),
     };
     this.lines.set(id, next);
 

@@ -94,6 +94,30 @@ test('an unchanged scene sends nothing, even in new arrays', () => {
   expect(show({ id: 'a', look: 'loop0', points: eastward(300) }).text).toBe('[]');
 });
 
+test('a detour in the middle of a line is drawn, though its ends and count are the same', () => {
+  const { show, metresOf } = bridge();
+  const points = eastward(300);
+  show({ id: 'a', look: 'track', points });
+  show({
+    id: 'a',
+    look: 'track',
+    points: points.map((p, i) => (i === 9 ? shifted(p, 0, 100) : p)),
+  });
+  expect(metresOf('track')).toBeCloseTo(2970 + 2 * Math.hypot(10, 100), 0);
+});
+
+test.each([3, 64, 200])('the last %d points can be replaced in place', (count) => {
+  const { show, drawing } = bridge();
+  const points = eastward(300);
+  show({ id: 'a', look: 'track', points });
+  points.splice(-count, count, ...eastward(count + 1, 10, 50));
+  show({ id: 'a', look: 'track', points });
+  const drawn = drawing.pieces().flatMap((piece, i) => piece.points.slice(i === 0 ? 0 : 1));
+  expect(drawn.map((point, i) => Math.round(metresBetween(point, points[i]!)))).toEqual(
+    Array(301).fill(0),
+  );
+});
+
 test('a loop turned round is redrawn, though its ends and length are the same', () => {
   const { show, drawing } = bridge();
   const loop = [...eastward(100), ...eastward(100, 10, 80).reverse(), HILL];

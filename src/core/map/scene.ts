@@ -19,8 +19,8 @@ export type LineLook = (typeof LINE_LOOKS)[number];
 export interface MapLine {
   id: string;
   /**
-   * Keep the array's identity while it does not change. A `track` may change only at its end,
-   * in place or as a new array, and then only that end is compared and sent.
+   * A new array is compared whole with the last. The same array may have grown or changed at its
+   * end, and only that end is compared. Either way, only what differs is sent.
    */
   points: readonly LatLon[];
   look: LineLook;
