@@ -24,7 +24,10 @@ module.exports = {
         '<rootDir>/*.test.ts',
       ],
       modulePathIgnorePatterns: ['<rootDir>/.cache'],
-      transform: { '\\.walkarea$': '<rootDir>/testing/assetPath.js' },
+      transform: {
+        '\\.walkarea$': '<rootDir>/testing/assetPath.js',
+        '\\.mjs$': '<rootDir>/testing/transform.js',
+      },
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       moduleNameMapper: {
@@ -34,7 +37,7 @@ module.exports = {
         '^@dr.pogodin/react-native-fs$': '<rootDir>/testing/nativeFs.ts',
       },
       transformIgnorePatterns: [
-        'node_modules/(?!(.*react-native|.*expo|@react-navigation|standard-navigation|@bugsnag|nanoid|p-limit|yocto-queue|flatbush|flatqueue))',
+        'node_modules/(?!(.*react-native|.*expo|@react-navigation|standard-navigation|@bugsnag|nanoid|p-limit|yocto-queue|flatbush|flatqueue|d3-random))',
       ],
     },
   ],
