@@ -15,7 +15,6 @@ import { fetch } from 'expo/fetch';
 // The app's only requests. A file is held in memory until it is verified, so no part is ever stored.
 
 const STALL_MS = 30_000;
-const DAMAGED = 'A file arrived damaged.';
 
 interface Transfer {
   signal?: AbortSignal;
@@ -25,7 +24,11 @@ interface Transfer {
 
 function joined(chunks: Uint8Array[], length: number): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(length);
-  chunks.reduce((at, chunk) => (bytes.set(chunk, at), at + chunk.length), 0);
+  let at = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, at);
+    at += chunk.length;
+  }
   return bytes;
 }
 
@@ -61,7 +64,8 @@ async function receive(path: string, maxBytes: number, { signal, onProgress }: T
       const { done, value } = await patiently(reader.read());
       if (done) return joined(chunks, length);
       chunks.push(value);
-      onProgress?.((length += value.length));
+      length += value.length;
+      onProgress?.(length);
     }
     return null;
   } catch (cause) {
@@ -102,7 +106,7 @@ export async function fetchPackage(
   // The query keeps a CDN from answering with an earlier build of the same path.
   const path = `${listed.path}?v=${listed.sha256.slice(0, 12)}`;
   const bytes = await receive(path, listed.sizeBytes, transfer);
-  if (!bytes || !(await isIntact(bytes, listed))) throw new Refusal(DAMAGED);
+  if (!bytes || !(await isIntact(bytes, listed))) throw new Refusal('A file arrived damaged.');
   openPackage(bytes);
   return bytes;
 }
