@@ -24,8 +24,9 @@ export const areaFiles: AreaFiles = {
   async write(name, bytes) {
     const directory = await folder();
     const draft = new File(directory, `${name}.part`);
-    draft.create({ overwrite: true });
     await draft.write(bytes);
+    // On Android a write that fills the disk can stop short with no error.
+    if (draft.size !== bytes.length) throw new Error('The file was not written whole.');
     await draft.move(new File(directory, name), { overwrite: true });
   },
   remove: async (name) => new File(await folder(), name).delete(),

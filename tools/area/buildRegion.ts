@@ -11,6 +11,7 @@ import { readName } from '../../src/core/typed';
 import type { Extract } from './osm';
 import { clipRings, outlineOf } from './outline';
 import { buildPathGraphs } from './paths/buildPathGraphs';
+import { groupBy } from './paths/writeCell';
 import { buildTiles } from './tiles/buildTiles';
 import { writePackage } from './writePackage';
 
@@ -41,15 +42,6 @@ function idOf(name: string): string {
   return [...(plain.match(/[a-z0-9]+/g) ?? ['region']), sha256Of(name).slice(0, 8)].join('-');
 }
 
-function byCell<T>(items: T[], keyOf: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
-}
-
 function placesOf({ nodes }: Extract): ListedPackage['places'] {
   return PLACE_KINDS.flatMap((kind) => nodes.filter(({ tags }) => tags.place === kind)).flatMap(
     ({ tags, lat, lon }) => {
@@ -78,9 +70,9 @@ export function buildRegion(sources: RegionSources, report: (step: string) => vo
 
   report('Cutting map tiles');
   const { detail, overview } = buildTiles(extract, heightAt);
-  const tiles = byCell(detail, ({ z, x, y }) => cellKey(cellOfTile(z, x, y)));
+  const tiles = groupBy(detail, ({ z, x, y }) => cellKey(cellOfTile(z, x, y)));
   const covered = placesOf(extract).filter((place) => ringsHold(coverage, place));
-  const places = byCell(covered, (place) => cellKey(cellAt(place)));
+  const places = groupBy(covered, (place) => cellKey(cellAt(place)));
 
   report(`Packing ${graphs.size} packages`);
   const packages = [...graphs.keys()].sort().map((key): ListedPackage => {

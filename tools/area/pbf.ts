@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
+import { pipeline } from 'node:stream';
 
 import { OSMTransform } from 'osm-pbf-parser-node';
 
@@ -47,7 +47,7 @@ class Parser extends OSMTransform {
 export async function readElements(file: string, take: (element: Element) => void): Promise<void> {
   const opening = Buffer.concat(await createReadStream(file, { start: 4, end: 14 }).toArray());
   if (opening.toString('latin1') !== SIGNATURE) throw new Refusal('it is not an .osm.pbf file');
-  await pipeline(createReadStream(file), new Parser(), async (blocks: AsyncIterable<Element[]>) => {
-    for await (const block of blocks) block.forEach(take);
-  });
+  // A failure in either stream reaches the loop below, so the callback has nothing to do.
+  const blocks: AsyncIterable<Element[]> = pipeline(createReadStream(file), new Parser(), () => {});
+  for await (const block of blocks) block.forEach(take);
 }
