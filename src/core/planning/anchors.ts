@@ -18,6 +18,8 @@ const USED_PENALTY = 0.8;
 /** Nodes nearer or farther than these shares of the leg are not looked at. */
 const NEAREST = 0.4;
 const FARTHEST = 1.5;
+/** Choosing an anchor also uses up the nodes past this share of the way to it. */
+const USED_FROM = 0.6;
 
 /**
  * The junction that makes the most pleasant leg of about the wished length and bearing, or NONE.
@@ -51,7 +53,7 @@ export function pickAnchor(patch: Patch, tree: Tree, leg: Leg, uses: Uint8Array)
   }
   for (let node = best; node !== NONE && node !== root; node = tails[via[node]!]!) {
     uses[node]!++;
-    if (lengthM[node]! < 0.6 * lengthM[best]!) break;
+    if (lengthM[node]! < USED_FROM * lengthM[best]!) break;
   }
   return best;
 }

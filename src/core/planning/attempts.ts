@@ -1,6 +1,6 @@
 import { NONE } from '../graph/network';
 import { pickAnchor } from './anchors';
-import { type Candidate, closeLoops } from './closings';
+import { type Candidate, closeLoops, type HomeTree, withChords } from './closings';
 import { CENTRE, type Patch } from './patch';
 import type { Aim } from './scoring';
 import { emptyTrail, extend, type Trail } from './trail';
@@ -13,13 +13,13 @@ export interface Search {
   aim: Aim;
   start: Trail;
   /** The cheapest ways from the start. */
-  home: Tree;
+  home: HomeTree;
   /** The length of the longest of them. */
   extentM: number;
   anchorUses: Uint8Array;
   /** The trails that loops have been closed from. */
   tried: Set<string>;
-  /** Nodes settled so far: the measure of work that, unlike time, is the same on every phone. */
+  /** Nodes settled so far: a measure of work that, unlike time, is the same on every phone. */
   work: number;
 }
 
@@ -30,27 +30,29 @@ interface Outing {
   bearing: number;
 }
 
-/** The first attempts come home by the first tree. Later ones search for the way home afresh. */
-export const QUICK_ATTEMPTS = 4;
-const QUICK_CLOSINGS = 3;
-const THOROUGH_CLOSINGS = 8;
 /** One leg makes a wide triangle. More, and shorter, let a loop stay inside a park. */
 const QUICK_OUTINGS = [
   { share: 0.3, legs: 1 },
   { share: 0.45, legs: 2 },
   { share: 0.55, legs: 3 },
+  { share: 0.3, legs: 1 },
 ];
-const TRAIL_SHARES = { least: 0.1, most: 0.65 };
-const MOST_VARIED_LEGS = 3;
-/** A tree that closes a loop covers at most this share of what remains, and the first this much of all. */
-const CLOSING_REACH_SHARE = 0.6;
+/** These first attempts come home by the first tree. Later ones seek the way home afresh. */
+export const QUICK_ATTEMPTS = QUICK_OUTINGS.length;
+const VARIED_OUTINGS = { leastShare: 0.1, mostShare: 0.65, mostLegs: 3 };
+/** How many of an attempt's closings are measured exactly. */
+const CLOSINGS = { quick: 3, thorough: 8 };
+
+/** The first tree reaches this share of the loop, and a closing tree this share of what remains. */
 const HOME_REACH_SHARE = 0.42;
-/** In an area too small for the target, a leg and the closing are at most these shares of its extent. */
+const CLOSING_REACH_SHARE = 0.6;
+/** In an area that is small for the target, a leg and the closing are held to its extent. */
 const LEG_EXTENT_SHARE = 0.6;
 const CLOSING_EXTENT_SHARE = 1.8;
-
 const MAX_LEGS = 14;
+/** Reworking keeps this share of a loop, and looks no farther than this share of its cost. */
 const REWORK_KEPT_SHARE = 0.5;
+const REWORK_COST_SHARE = 0.27;
 /** What each crossing or curl adds to a loop's score. */
 const KNOT_SCORE = 0.15;
 
@@ -60,38 +62,29 @@ const SILVER = 0.414214;
 
 function farthestM({ order, count, lengthM }: Tree): number {
   let most = 0;
-  for (let i = 0; i < count; i++) most = Math.max(most, lengthM[order[i]!]!);
+  for (let i = 0; i < count; i++) if (lengthM[order[i]!]! > most) most = lengthM[order[i]!]!;
   return most;
 }
 
 export function* beginSearch(patch: Patch, aim: Aim): Work<Search> {
   const start = emptyTrail(patch, KNOT_SCORE * aim.lengthM);
-  const limits = { reachM: HOME_REACH_SHARE * aim.mostM, goal: CENTRE, budgetM: aim.mostM };
-  const home = yield* growTree(patch, { root: CENTRE, arrival: NONE, trail: start, ...limits });
-  const anchorUses = new Uint8Array(patch.nodeCount);
+  const limits = { reachM: HOME_REACH_SHARE * aim.mostM, goal: CENTRE, budgetM: Infinity };
+  const tree = yield* growTree(patch, { root: CENTRE, arrival: NONE, trail: start, ...limits });
   return {
     patch,
     aim,
     start,
-    home,
-    extentM: farthestM(home),
-    anchorUses,
+    home: withChords(patch, tree),
+    extentM: farthestM(tree),
+    anchorUses: new Uint8Array(patch.nodeCount),
     tried: new Set(['']),
-    work: home.count,
+    work: tree.count,
   };
 }
 
 /** The loops that go out by one cheapest way and come back by another. */
 export function directLoops({ patch, aim, start, home }: Search): Work<Candidate[]> {
-  return closeLoops(patch, aim, { trail: start, onward: home, home }, THOROUGH_CLOSINGS);
-}
-
-function outingOf(number: number): Outing {
-  const bearing = 2 * Math.PI * GOLDEN * number;
-  if (number < QUICK_ATTEMPTS) return { ...QUICK_OUTINGS[number % QUICK_OUTINGS.length]!, bearing };
-  const { least, most } = TRAIL_SHARES;
-  const share = least + (most - least) * ((number * SILVER) % 1);
-  return { share, legs: 1 + (number % MOST_VARIED_LEGS), bearing };
+  return closeLoops(patch, aim, { trail: start, onward: home, home }, CLOSINGS.thorough);
 }
 
 function* grow(search: Search, growth: Omit<Growth, 'budgetM'>): Work<Tree> {
@@ -102,12 +95,19 @@ function* grow(search: Search, growth: Omit<Growth, 'budgetM'>): Work<Tree> {
   return tree;
 }
 
-function growOnward(search: Search, trail: Trail, reachM: number): Work<Tree> {
+function growOnward(search: Search, trail: Trail, reachM: number, mostCost?: number): Work<Tree> {
   const arrival = trail.arcs[trail.arcs.length - 1] ?? NONE;
-  return grow(search, { root: trail.tip, arrival, trail, reachM, goal: CENTRE });
+  return grow(search, { root: trail.tip, arrival, trail, reachM, goal: CENTRE, mostCost });
 }
 
-function* layTrail(search: Search, outing: Outing, side: number): Work<Trail> {
+function outingOf(number: number): Outing {
+  const { leastShare, mostShare, mostLegs } = VARIED_OUTINGS;
+  const share = leastShare + (mostShare - leastShare) * ((number * SILVER) % 1);
+  const varied = { share, legs: 1 + (number % mostLegs) };
+  return { ...(QUICK_OUTINGS[number] ?? varied), bearing: 2 * Math.PI * GOLDEN * number };
+}
+
+function* layTrail(search: Search, outing: Outing, side: 1 | -1): Work<Trail> {
   const { patch, aim, home, extentM, anchorUses } = search;
   const trailM = Math.max(outing.share * aim.lengthM, aim.lengthM - CLOSING_EXTENT_SHARE * extentM);
   const legM = Math.min(trailM / outing.legs, LEG_EXTENT_SHARE * extentM);
@@ -124,25 +124,31 @@ function* layTrail(search: Search, outing: Outing, side: number): Work<Trail> {
   return trail;
 }
 
-function* closeFrom(search: Search, trail: Trail, isQuick: boolean): Work<Candidate[]> {
+function* closeFrom(
+  search: Search,
+  trail: Trail,
+  care: keyof typeof CLOSINGS,
+  mostCost?: number,
+): Work<Candidate[]> {
   const { patch, aim, tried } = search;
   const route = trail.arcs.join();
   if (tried.has(route)) return [];
   tried.add(route);
 
   const reachM = CLOSING_REACH_SHARE * (aim.mostM - trail.lengthM);
-  const onward = yield* growOnward(search, trail, reachM);
-  const home = isQuick
-    ? reprice(patch, search.home, trail)
-    : yield* grow(search, { root: CENTRE, arrival: NONE, trail, reachM, goal: trail.tip });
-  const most = isQuick ? QUICK_CLOSINGS : THOROUGH_CLOSINGS;
-  return yield* closeLoops(patch, aim, { trail, onward, home }, most);
+  const onward = yield* growOnward(search, trail, reachM, mostCost);
+  const afresh = { root: CENTRE, arrival: NONE, trail, reachM, goal: trail.tip };
+  const home =
+    care === 'quick'
+      ? reprice(patch, search.home, trail)
+      : withChords(patch, yield* grow(search, afresh));
+  return yield* closeLoops(patch, aim, { trail, onward, home }, CLOSINGS[care]);
 }
 
 /** Lays a trail out through one anchor after another, and closes loops from its tip. */
 export function* attempt(search: Search, number: number): Work<Candidate[]> {
   const trail = yield* layTrail(search, outingOf(number), number & 2 ? 1 : -1);
-  return yield* closeFrom(search, trail, number < QUICK_ATTEMPTS);
+  return yield* closeFrom(search, trail, number < QUICK_ATTEMPTS ? 'quick' : 'thorough');
 }
 
 /** Keeps the last part of a loop and closes it anew, which irons out a detour to an anchor. */
@@ -150,5 +156,5 @@ export function rework(search: Search, loop: Candidate): Work<Candidate[]> {
   const { patch, start } = search;
   let leftM = REWORK_KEPT_SHARE * loop.lengthM;
   const kept = reversed(loop.arcs).filter((arc) => (leftM -= patch.lengthM[arc >> 1]!) > 0);
-  return closeFrom(search, extend(patch, start, kept), true);
+  return closeFrom(search, extend(patch, start, kept), 'quick', REWORK_COST_SHARE * loop.cost);
 }

@@ -1,3 +1,4 @@
+import { NONE } from '../graph/network';
 import type { Patch } from './patch';
 import { type Aim, errorOf, errorScore, fitsWell, scoreOf } from './scoring';
 import { extend, type Trail } from './trail';
@@ -8,16 +9,39 @@ import { inBatches, type Work } from './work';
 export interface Candidate {
   arcs: number[];
   lengthM: number;
+  cost: number;
   repeatedM: number;
   score: number;
   fitsWell: boolean;
+}
+
+/** A tree from the start, with the arcs outside it that lead into it. */
+export interface HomeTree extends Tree {
+  chords: Int32Array;
+}
+
+/** An arc of the tree itself would only give again a loop that closes farther out, or a U-turn. */
+export function withChords({ firstArc, nextArc, tails }: Patch, tree: Tree): HomeTree {
+  const { order, count, via, isReached } = tree;
+  const chords = new Int32Array(tails.length);
+  let found = 0;
+  for (let i = 0; i < count; i++) {
+    const node = order[i]!;
+    const arrival = via[node]!;
+    for (let arc = firstArc[node]!; arc !== NONE; arc = nextArc[arc]!) {
+      if ((arc ^ 1) === arrival) continue;
+      const head = tails[arc ^ 1]!;
+      if (via[head] !== arc || !isReached[head]) chords[found++] = arc ^ 1;
+    }
+  }
+  return { ...tree, chords: chords.subarray(0, found) };
 }
 
 /** The three parts of a loop: a trail, then a way on from its tip, then a way home. */
 export interface Meeting {
   trail: Trail;
   onward: Tree;
-  home: Tree;
+  home: HomeTree;
 }
 
 interface Closing {
@@ -30,23 +54,23 @@ function* bestClosings(patch: Patch, aim: Aim, meeting: Meeting, most: number): 
   const { tails, lengthM: linkM } = patch;
   const { trail, onward, home } = meeting;
   const { isReached: isOnward, via: onwardVia, lengthM: onwardM } = onward;
-  const { isReached: isHomeward, via: homeVia, lengthM: homeM } = home;
+  const { lengthM: homeM } = home;
   const { leastM, mostM } = aim;
   const trailM = trail.lengthM;
   const best: Closing[] = [];
   let bar = Infinity;
 
-  const consider = (arc: number, from: number, to: number): void => {
+  const consider = (arc: number, from: number, to: number, lengthM: number): void => {
     const link = arc >> 1;
-    if (!isOnward[from] || !isHomeward[to]) return;
-    const lengthM = trailM + onwardM[from]! + linkM[link]! + homeM[to]!;
-    if (lengthM < leastM || lengthM > mostM || onwardVia[from] === (arc ^ 1)) return;
+    if (onwardVia[from] === (arc ^ 1)) return;
     const reliefM =
       trail.reliefM + onward.reliefM[from]! + patch.reliefM[link]! + home.reliefM[to]!;
     const error = errorOf(aim, lengthM, reliefM);
+    const floor = errorScore(error);
+    if (floor >= bar) return;
     const linkCost = patch.cost[link]! + trail.linkSurcharge[link]!;
     const cost = trail.cost + onward.cost[from]! + linkCost + home.cost[to]!;
-    if (cost / lengthM + errorScore(error) >= bar) return;
+    if (cost / lengthM + floor >= bar) return;
     const sweep = trail.sweep + onward.sweep[from]! + patch.sweep[arc]! - home.sweep[to]!;
     const againM = trail.isWalked[link]! * linkM[link]!;
     const repeatedM = trail.repeatedM + onward.repeatedM[from]! + againM + home.repeatedM[to]!;
@@ -59,18 +83,18 @@ function* bestClosings(patch: Patch, aim: Aim, meeting: Meeting, most: number): 
     if (best.length === most) bar = best[most - 1]!.estimate;
   };
 
+  const { chords } = home;
   const scan = (first: number, end: number): void => {
-    for (let arc = 2 * first; arc < 2 * end; arc += 2) {
+    for (let i = first; i < end; i++) {
+      const arc = chords[i]!;
       const from = tails[arc]!;
-      const to = tails[arc + 1]!;
-      // A link of the home tree would only give again a loop that closes farther out, or a U-turn.
-      if (homeVia[to] === arc && isHomeward[to]) continue;
-      if (homeVia[from] === arc + 1 && isHomeward[from]) continue;
-      consider(arc, from, to);
-      consider(arc + 1, to, from);
+      if (!isOnward[from]) continue;
+      const to = tails[arc ^ 1]!;
+      const lengthM = trailM + onwardM[from]! + linkM[arc >> 1]! + homeM[to]!;
+      if (lengthM >= leastM && lengthM <= mostM) consider(arc, from, to, lengthM);
     }
   };
-  yield* inBatches(() => patch.linkCount, scan);
+  yield* inBatches(() => chords.length, scan);
   return best;
 }
 
@@ -83,6 +107,7 @@ export function* closeLoops(
 ): Work<Candidate[]> {
   const { trail, onward, home } = meeting;
   const closings = yield* bestClosings(patch, aim, meeting, most);
+  yield;
   return closings
     .map(({ arc }) => {
       const out = wayTo(patch, onward, patch.tails[arc]!);
@@ -90,7 +115,14 @@ export function* closeLoops(
       const { arcs, lengthM, cost, reliefM, sweep, repeatedM } = extend(patch, trail, rest);
       const error = errorOf(aim, lengthM, reliefM);
       const score = scoreOf(error, lengthM, cost, sweep, repeatedM);
-      return { arcs, lengthM, repeatedM, score, fitsWell: fitsWell(error, lengthM, repeatedM) };
+      return {
+        arcs,
+        lengthM,
+        cost,
+        repeatedM,
+        score,
+        fitsWell: fitsWell(error, lengthM, repeatedM),
+      };
     })
     .filter(({ score }) => score < Infinity);
 }

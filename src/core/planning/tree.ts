@@ -32,17 +32,23 @@ export interface Growth {
   /** nor once its length and the straight line on to node `goal` exceed `budgetM`. */
   goal: number;
   budgetM: number;
+  /** nor past this cost. */
+  mostCost?: number;
 }
+
+/** The way on to the goal is taken to be at best this straight. */
+const STRAIGHTNESS = 0.78;
 
 /** Dijkstra's search, as a function that settles one batch of nodes and says if more remain. */
 function settler(patch: Patch, growth: Growth, tree: Tree): () => boolean {
   const { firstArc, nextArc, tails, headings, x, y } = patch;
   const { cost: linkCost, lengthM: linkM, reliefM: linkReliefM, sweep: arcSweep } = patch;
-  const { root, trail, reachM, budgetM } = growth;
+  const { root, trail, reachM, budgetM, mostCost = Infinity } = growth;
   const { isWalked, isVisited, linkSurcharge, knotCost } = trail;
   const { order, isReached, via, cost, lengthM, reliefM, sweep, repeatedM } = tree;
   const [goalX, goalY] = [x[growth.goal]!, y[growth.goal]!];
   const turnCosts = TURN_COSTS;
+  const straightness = STRAIGHTNESS;
   const { push, pop } = bucketQueue(tails.length + 1);
   push(root, 0);
 
@@ -71,9 +77,9 @@ function settler(patch: Patch, growth: Growth, tree: Tree): () => boolean {
         soFar = cost[node]!;
         const east = x[node]! - goalX;
         const north = y[node]! - goalY;
-        const spareM = budgetM - walkedM;
-        if (walkedM > reachM || spareM < 0 || east * east + north * north > spareM * spareM)
-          continue;
+        const spareM = (budgetM - walkedM) * straightness;
+        if (walkedM > reachM || soFar > mostCost) continue;
+        if (spareM < 0 || east * east + north * north > spareM * spareM) continue;
       }
       const back = arrival === NONE ? NONE : arrival ^ 1;
       for (let arc = firstArc[node]!; arc !== NONE; arc = nextArc[arc]!) {
@@ -114,7 +120,7 @@ export function* growTree(patch: Patch, growth: Growth): Work<Tree> {
 }
 
 /** The same ways, priced as they would be after walking `trail`. Far cheaper than a new search. */
-export function reprice(patch: Patch, tree: Tree, trail: Trail): Tree {
+export function reprice<T extends Tree>(patch: Patch, tree: T, trail: Trail): T {
   const { tails, lengthM } = patch;
   const { order, count, via, cost: plainCost } = tree;
   const { isWalked, isVisited, linkSurcharge, knotCost } = trail;
@@ -125,9 +131,14 @@ export function reprice(patch: Patch, tree: Tree, trail: Trail): Tree {
     const arc = via[node]!;
     const link = arc >> 1;
     const parent = tails[arc]!;
-    const surcharge = linkSurcharge[link]! + (isVisited[node] && !isWalked[link] ? knotCost : 0);
-    cost[node] = cost[parent]! + plainCost[node]! - plainCost[parent]! + surcharge;
-    repeatedM[node] = isWalked[link] ? repeatedM[parent]! + lengthM[link]! : repeatedM[parent]!;
+    let total = cost[parent]! + plainCost[node]! - plainCost[parent]! + linkSurcharge[link]!;
+    let againM = repeatedM[parent]!;
+    if (isVisited[node]) {
+      if (isWalked[link]) againM += lengthM[link]!;
+      else total += knotCost;
+    }
+    cost[node] = total;
+    if (againM > 0) repeatedM[node] = againM;
   }
   return { ...tree, cost, repeatedM };
 }
