@@ -1,4 +1,4 @@
-import type { Course, Route, Walk } from '@core/model';
+import type { Course, LatLon, Route, Walk } from '@core/model';
 import { Refusal } from '@core/refusal';
 import { courseFromTrack } from '@core/route/fromTrack';
 import { nameOfWalk } from '@core/track/history';
@@ -6,6 +6,7 @@ import { withDatabase } from '@data/database';
 import { type HistoryPage, readHistory, readOriginal } from '@data/history';
 import { findRouteOfWalk } from '@data/routes';
 import { readCourse, readTrack, readWalk } from '@data/walks';
+import { currentPosition } from '@lib/location';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { useRef } from 'react';
@@ -50,6 +51,12 @@ export function useCourseOfWalk(id: string): UseQueryResult<Course> {
   return useStored([], ['course of walk', id], () =>
     withDatabase((db) => readCourseOfWalk(db, id)),
   );
+}
+
+/** Where the phone is, if it can tell without asking for permission. */
+export function useKnownPosition(): LatLon | null {
+  const { data } = useStored([], ['known position'], () => currentPosition({ ask: false }));
+  return typeof data === 'object' ? data : null;
 }
 
 /** A walk has one route, however often it is saved or scheduled. `name` names or renames it. */

@@ -1,7 +1,8 @@
 import { compassPoint } from '../following/progress';
 import { distancesAlong, pointAlong } from '../geo/line';
 import { headingTo, metresBetween } from '../geo/measure';
-import type { LatLon, RouteShape } from '../model';
+import type { LatLon, RouteShape, Units } from '../model';
+import { nearDistanceIn, spell } from '../units';
 import { flattener } from './plane';
 
 const SAME_PLACE_M = 40;
@@ -25,7 +26,7 @@ function enclosedArea({ geometry }: Line): number {
   return twice / 2;
 }
 
-/** "Sets off north and runs clockwise." */
+/** "A clockwise loop that sets off north." */
 export function directionText(line: Line): string {
   const { geometry, skips, lengthM } = line;
   const start = geometry[0]!;
@@ -34,9 +35,17 @@ export function directionText(line: Line): string {
     distancesAlong(geometry, skips),
     Math.min(FIRST_STEPS_M, lengthM / 4),
   );
-  const opening = `Sets off ${compassPoint(headingTo(start, soon))}`;
-  if (!endsWhereItStarts(geometry, lengthM)) return `${opening} and ends somewhere else.`;
+  const setsOff = `sets off ${compassPoint(headingTo(start, soon))}`;
+  if (!endsWhereItStarts(geometry, lengthM)) return `A one-way walk that ${setsOff}.`;
   const roundness = enclosedArea(line) / lengthM ** 2;
-  if (Math.abs(roundness) < LEAST_ROUNDNESS) return `${opening} and comes back to the start.`;
-  return `${opening} and runs ${roundness > 0 ? 'counterclockwise' : 'clockwise'}.`;
+  if (Math.abs(roundness) < LEAST_ROUNDNESS) return `A round trip that ${setsOff}.`;
+  return `A ${roundness > 0 ? 'counterclockwise' : 'clockwise'} loop that ${setsOff}.`;
+}
+
+/** "The start is 1.2 km north of you." */
+export function startText({ geometry }: Line, here: LatLon, units: Units): string {
+  const awayM = metresBetween(here, geometry[0]!);
+  if (awayM <= SAME_PLACE_M) return 'You are at the start.';
+  const way = compassPoint(headingTo(here, geometry[0]!));
+  return `The start is ${spell(nearDistanceIn(units, awayM))} ${way} of you.`;
 }

@@ -1,6 +1,6 @@
 import { format, isSameMonth, isSameYear, subDays } from 'date-fns';
 
-import type { Iso, Settings, Walk } from '../model';
+import type { Settings, Walk } from '../model';
 import { type Week, weekOf } from '../weeks';
 
 /** What History shows of a walk. */

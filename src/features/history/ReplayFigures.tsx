@@ -3,10 +3,12 @@ import { clockText, distanceIn, heightIn, paceIn } from '@core/units';
 import { useSettings } from '@state/settings';
 import { Figure } from '@ui/Figure';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { ReplayClock } from './replayClock';
+
+const PAIR_WIDTH = 170;
 
 /** The walk's figures at the replay's position. They change once for each second of the walk. */
 export function ReplayFigures({
@@ -17,6 +19,7 @@ export function ReplayFigures({
   clock: ReplayClock;
 }): ReactElement {
   const units = useSettings((settings) => settings.units);
+  const { fontScale } = useWindowDimensions();
   const shownS = useStore(clock.store, ({ atS }) =>
     atS < replay.durationS ? Math.floor(atS) : atS,
   );
@@ -30,7 +33,7 @@ export function ReplayFigures({
   return (
     <View testID="replay-figures" style={styles.row}>
       {[figures.slice(0, 2), figures.slice(2)].map((pair, i) => (
-        <View key={i} style={styles.pair}>
+        <View key={i} style={[styles.pair, { flexBasis: PAIR_WIDTH * fontScale }]}>
           {pair.map((figure) => (
             <View key={figure.label} style={styles.cell}>
               <Figure size="small" {...figure} />
@@ -45,6 +48,6 @@ export function ReplayFigures({
 // Cells of a fixed share keep the figures from shifting as they change, and wrap two by two.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
-  pair: { flexDirection: 'row', flexGrow: 1, flexBasis: 160 },
+  pair: { flexDirection: 'row', flexGrow: 1 },
   cell: { flex: 1 },
 });

@@ -3,11 +3,11 @@ import { courseMarkers } from '@core/map/courseMarkers';
 import type { MapLine, MapMarker } from '@core/map/scene';
 import type { Course } from '@core/model';
 import { reverseCourse } from '@core/route/reverse';
-import { directionText } from '@core/track/direction';
+import { directionText, startText } from '@core/track/direction';
 import { distanceIn, durationText, heightIn } from '@core/units';
 import { WalkMap } from '@features/map/WalkMap';
 import { useStartWalk } from '@features/walk/useStartWalk';
-import { useCourseOfWalk } from '@state/history';
+import { useCourseOfWalk, useKnownPosition } from '@state/history';
 import { useSettings } from '@state/settings';
 import { ActionButton } from '@ui/ActionButton';
 import { Figure, FigureRow } from '@ui/Figure';
@@ -24,11 +24,11 @@ import { SegmentedButtons, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const CARD_MARGIN = 12;
-/** The padding brings Paper's segments up to a thumb's height. */
+/** Paper's segments are made as tall as a thumb needs, and given room for large text. */
 const DIRECTIONS = [
   { value: 'recorded', label: 'As recorded' },
   { value: 'reversed', label: 'Reversed' },
-].map((button) => ({ ...button, labelStyle: { paddingVertical: 5 } }));
+].map((button) => ({ ...button, labelStyle: { paddingVertical: 5, marginHorizontal: -10 } }));
 
 function sceneOf(course: Course): { lines: MapLine[]; markers: MapMarker[] } {
   const { geometry: points, skips } = course;
@@ -41,6 +41,7 @@ function sceneOf(course: Course): { lines: MapLine[]; markers: MapMarker[] } {
 function Preview({ walkId, recorded }: { walkId: string; recorded: Course }): ReactElement {
   const units = useSettings((settings) => settings.units);
   const { softInk } = usePalette();
+  const here = useKnownPosition();
   const insets = useSafeAreaInsets();
   const { start, starting, dialog } = useStartWalk();
   const [direction, setDirection] = useState('recorded');
@@ -59,6 +60,7 @@ function Preview({ walkId, recorded }: { walkId: string; recorded: Course }): Re
       <WalkMap
         label="Map of the route, with arrows for its direction"
         {...scene}
+        walker={here && { at: here }}
         camera={camera}
         padding={{ top: insets.top + 36, bottom: bottom + cardHeight }}
       />
@@ -76,7 +78,8 @@ function Preview({ walkId, recorded }: { walkId: string; recorded: Course }): Re
             </Text>
             <Text aria-live="polite" variant="bodyMedium" style={{ color: softInk }}>
               {directionText(course)}
-              {course.skips.length > 0 ? ' Dots mark what was skipped in a pause.' : ''}
+              {here ? ` ${startText(course, here, units)}` : ''}
+              {course.skips.length > 0 ? ' The dotted part was skipped.' : ''}
             </Text>
           </View>
           <FigureRow>

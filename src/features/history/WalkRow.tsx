@@ -32,19 +32,21 @@ export const WalkRow = memo(function WalkRow({ walk, day, units }: WalkRowProps)
       <View style={styles.row}>
         <LineSketch sketch={walk.sketch} />
         <View style={styles.words}>
-          <View style={styles.line}>
-            <Text variant="titleMedium">{day}</Text>
-            <Text variant="titleMedium" style={[styles.figure, styles.distance]}>
-              {distance}
-            </Text>
-          </View>
-          <View style={styles.line}>
-            <Text variant="bodyMedium" style={soft}>
-              {time}
-            </Text>
-            <Text variant="bodyMedium" style={[styles.figure, soft]}>
-              {duration}
-            </Text>
+          <View style={styles.columns}>
+            <View style={styles.words}>
+              <Text variant="titleMedium">{day}</Text>
+              <Text variant="bodyMedium" style={soft}>
+                {time}
+              </Text>
+            </View>
+            <View>
+              <Text variant="titleMedium" style={[styles.figure, styles.distance]}>
+                {distance}
+              </Text>
+              <Text variant="bodyMedium" style={[styles.figure, soft]}>
+                {duration}
+              </Text>
+            </View>
           </View>
           {course ? (
             <Text variant="bodyMedium" numberOfLines={1} style={soft}>
@@ -66,7 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   words: { flex: 1 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
-  figure: { fontVariant: ['tabular-nums'] },
+  columns: { flexDirection: 'row', gap: 8 },
+  figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   distance: { fontFamily: FONT.bold },
 });
