@@ -54,7 +54,8 @@ export async function startWalk(
 
 /** Takes effect as of the tap, however long it waits for its turn. */
 async function command(type: 'pause' | 'resume' | 'finish'): Promise<void> {
-  const t = now();
+  // The phone's clock can be behind the satellites', and a tap must not cut off fixes already heard.
+  const t = Math.max(now(), useRecording.getState().live?.lastFixT ?? 0);
   const steps = stepsAt(t);
   await withSession(async (session) => {
     if (session && isLive(session)) await applyEvents(session, [...(await steps), { type, t }]);

@@ -19,9 +19,13 @@ export async function stepsAt(t: number): Promise<RecordingEvent[]> {
 /** Takes a reading if one is due. Fixes and steps call for it, since timers freeze in a pocket. */
 export function sampleSteps(): void {
   const t = now();
-  if (!counting || Math.abs(t - counting.sampledT) < SAMPLE_EVERY_MS) return;
-  counting.sampledT = t;
-  void stepsAt(t).then((events) => (events.length > 0 ? report(events) : undefined));
+  const asked = counting;
+  if (!asked || Math.abs(t - asked.sampledT) < SAMPLE_EVERY_MS) return;
+  asked.sampledT = t;
+  void stepsAt(t).then((events) => {
+    if (events.length > 0) void report(events);
+    else asked.sampledT = 0;
+  });
 }
 
 export function startCountingSteps({ walk, journal }: Session): void {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 
 import { clockText, distanceIn, heightIn, paceIn, spell, type Quantity } from '@core/units';
 import type { LiveWalk } from '@state/recordingView';
@@ -9,41 +9,53 @@ import { Caption } from '@ui/Figure';
 import { FONT } from '@ui/fonts';
 import { usePalette } from '@ui/theme';
 
-/** In ems: "10:04:05" in the first row, and "1234 ft ↑999" in the second. */
+/** In ems: "10:04:05" in the first row, and "18:05 /mi" with room to spare in the second. */
 const WIDEST_EM = { first: 4.1, second: 5 };
 
 interface TileProps {
   label: string;
   amount: Quantity;
   size: number;
-  /** A second, smaller figure: how it is written, and how it is read aloud. */
-  aside?: [shown: string, spoken: string];
+  /** The height gained, set small beside the figure. */
+  climb?: string;
 }
 
 /** Its numerals already fill the column, so the system's text size does not enlarge them. */
-function Tile({ label, amount, size, aside }: TileProps): ReactElement {
-  const { softInk } = usePalette();
-  const small = [styles.unit, { fontSize: Math.max(14, size * 0.45), color: softInk }];
+function Tile({ label, amount, size, climb }: TileProps): ReactElement {
+  const { softInk, green } = usePalette();
+  const small = { fontSize: Math.max(14, size * 0.45), color: softInk };
   return (
     <View
       accessible
       role="group"
-      aria-label={`${label}: ${spell(amount)}${aside ? `, ${aside[1]}` : ''}`}
+      aria-label={`${label}: ${spell(amount)}${climb ? `, climbed ${climb}` : ''}`}
       style={styles.tile}
     >
       <Caption>{label}</Caption>
-      <Text
-        testID={`live-${label.toLowerCase().replace(' ', '-')}`}
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={[styles.value, { fontSize: size, lineHeight: size * 1.12 }]}
-      >
-        {amount.value}
-        {amount.unit ? (
-          <Text allowFontScaling={false} style={small}>{` ${amount.unit}`}</Text>
+      <View style={styles.line}>
+        <Text
+          testID={`live-${label.toLowerCase().replace(' ', '-')}`}
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.value, { fontSize: size, lineHeight: size * 1.12 }]}
+        >
+          {amount.value}
+          {amount.unit ? (
+            <Text allowFontScaling={false} style={[styles.unit, small]}>{` ${amount.unit}`}</Text>
+          ) : null}
+        </Text>
+        {climb ? (
+          <Text allowFontScaling={false} style={[styles.value, small, { color: green }]}>
+            <Icon
+              source="arrow-top-right-thick"
+              size={small.fontSize}
+              color={green}
+              allowFontScaling={false}
+            />
+            {climb}
+          </Text>
         ) : null}
-        {aside ? <Text allowFontScaling={false} style={small}>{`  ${aside[0]}`}</Text> : null}
-      </Text>
+      </View>
     </View>
   );
 }
@@ -56,7 +68,6 @@ export function LiveTiles({ live }: { live: LiveWalk }): ReactElement {
   const [width, setWidth] = useState(300);
   const first = Math.floor(width / 2 / WIDEST_EM.first);
   const second = Math.floor(width / 2 / WIDEST_EM.second);
-  const climb = heightIn(units, gainM);
   const soft = { color: softInk };
   return (
     <View
@@ -77,7 +88,7 @@ export function LiveTiles({ live }: { live: LiveWalk }): ReactElement {
           label="Elevation"
           size={second}
           amount={eleM === null ? { value: '–', unit: '' } : heightIn(units, eleM)}
-          aside={[`+${spell(climb)}`, `climbed ${spell(climb)}`]}
+          climb={spell(heightIn(units, gainM))}
         />
       </View>
       {steps !== null && (
@@ -106,6 +117,7 @@ const styles = StyleSheet.create({
   tiles: { gap: 8 },
   row: { flexDirection: 'row' },
   tile: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
   value: { fontFamily: FONT.bold, fontVariant: ['tabular-nums'] },
   unit: { fontFamily: FONT.medium },
   steps: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: 8 },

@@ -47,6 +47,8 @@ export function LiveWalkView({ live }: { live: LiveWalk }): ReactElement {
     ? (followingCamera(live, framing.zoom) ??
       overviewCamera(live) ?? { centre: BUNDLED_AREA.centre })
     : framing.camera;
+  // A zoom chosen by hand is kept on recentering. A second tap gives the usual one back.
+  const isMovedByHand = !framing.following && framing.camera === null;
   const top = insets.top + MARGIN + covered.top;
   const bottom = insets.bottom + MARGIN + covered.bottom;
   // On a small phone the buttons lie down, to keep clear of the figures.
@@ -92,7 +94,7 @@ export function LiveWalkView({ live }: { live: LiveWalk }): ReactElement {
               icon={framing.following ? 'crosshairs-gps' : 'crosshairs'}
               label="Recenter"
               active={framing.following}
-              onPress={() => setFraming(FOLLOW)}
+              onPress={() => setFraming(isMovedByHand ? { following: true } : FOLLOW)}
             />
           </View>
         </View>

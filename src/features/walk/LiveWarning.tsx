@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { openLocationSettings } from '@lib/locationAccess';
 import { attempt } from '@state/notices';
@@ -16,11 +17,14 @@ const SILENT = {
   text: 'This phone is not reporting in the background, so locking it would leave a gap. Lifting the app’s battery limits in settings often helps.',
 };
 
+/** A warning, once dismissed, stays away for the rest of that walk. */
+const useDismissed = create<Record<string, string>>(() => ({}));
+
 /** The gravest thing that stands between the walker and a whole recording, if there is one. */
 export function LiveWarning({ live }: { live: LiveWalk }): ReactElement | null {
   const access = useRecording((view) => view.access);
   const storageProblem = useRecording((view) => view.storageProblem);
-  const [dismissed, setDismissed] = useState<string[]>([]);
+  const dismissedOn = useDismissed();
 
   if (storageProblem)
     return (
@@ -35,11 +39,11 @@ export function LiveWarning({ live }: { live: LiveWalk }): ReactElement | null {
   const isBlocked = access !== 'full' && access !== 'whileUsing';
   const accessAdvice = access === 'full' ? null : ACCESS_ADVICE[access];
   const advice = live.backgroundSilent && !isBlocked ? SILENT : accessAdvice;
-  if (!advice || dismissed.includes(advice.title)) return null;
+  if (!advice || dismissedOn[advice.title] === live.id) return null;
   const settingsFor = advice === SILENT ? 'full' : access;
   return (
     <Callout tone={isBlocked ? 'error' : 'warning'} {...advice} style={styles.raised}>
-      <ActionButton mode="text" onPress={() => setDismissed([...dismissed, advice.title])}>
+      <ActionButton mode="text" onPress={() => useDismissed.setState({ [advice.title]: live.id })}>
         Dismiss
       </ActionButton>
       <ActionButton

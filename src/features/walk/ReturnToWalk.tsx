@@ -19,12 +19,12 @@ export function ReturnToWalk(): ReactElement | null {
   const palette = usePalette();
   if (!live) return null;
 
-  const { title, icon } = STATUS_LOOKS[live.status];
+  const { title, icon, ground, ink } = STATUS_LOOKS[live.status];
   const isOffRoute = live.progress?.phase === 'offRoute';
   const alarm = storageProblem ? 'Not being stored' : isOffRoute ? 'Off route' : null;
-  const [backgroundColor, color] = alarm
-    ? [palette.red, palette.onRed]
-    : [palette.green, palette.onGreen];
+  let [backgroundColor, color] = [palette[ground], palette[ink]];
+  if (live.status === 'walking') [backgroundColor, color] = [palette.green, palette.onGreen];
+  if (alarm) [backgroundColor, color] = [palette.red, palette.onRed];
   return (
     <TouchableRipple
       role="button"
