@@ -8,6 +8,7 @@ import { grabSelection } from '../src/core/map/selection';
 import { Stage } from '../src/core/map/stage';
 import {
   FIRST_VIEW,
+  freeMiddle,
   MAX_ZOOM,
   MIN_ZOOM,
   type Pixel,
@@ -24,6 +25,8 @@ import { mapStyle } from './style/style';
 import { watchTouches } from './touches';
 
 const GLIDE_MS = 450;
+/** Following every twitch of a standing walker would keep the screen drawing for nothing. */
+const LEAST_SHIFT_DP = 2;
 /** A third pixel to the dp is hard to see, and more than doubles the drawing. */
 const MAX_PIXEL_RATIO = 2.5;
 
@@ -73,10 +76,21 @@ export class MapPage {
       if (originalEvent) this.stage.userMovedTo(this.view());
       this.overlay.place(this.view(), this.size(), this.theme);
     });
-    map.on('moveend', () => tell({ type: 'rested', ...this.view() }));
+    map.on('moveend', () => {
+      const [view, size] = [this.view(), this.size()];
+      // A hidden page has no size, and so no middle.
+      if (size.width === 0) return;
+      const centre = placeAt(freeMiddle(size, this.stage.padding), view, size);
+      tell({ type: 'rested', centre, zoom: view.zoom });
+    });
     // Browser tests read this to learn that the map is at rest, and where.
     map.on('idle', () => (document.body.dataset.view = JSON.stringify(this.view())));
-    void map.once('load', () => tell({ type: 'drawn' }));
+    // A tile proves that the worker runs. `load` waits for a lull that a walk may never give it.
+    const tiles = map.on('sourcedata', ({ tile }) => {
+      if (!tile) return;
+      tiles.unsubscribe();
+      tell({ type: 'drawn' });
+    });
     void map.once('style.load', () => {
       const early = this.early ?? [];
       this.early = null;
@@ -175,6 +189,9 @@ export class MapPage {
     const view = this.stage.wantedView(size);
     if (!view) return;
     const { x, y } = pixelOf(view.centre, this.view(), size);
+    const shiftDp = Math.hypot(x - size.width / 2, y - size.height / 2);
+    const there = shiftDp < LEAST_SHIFT_DP && Math.abs(view.zoom - this.map.getZoom()) < 0.001;
+    if (there && !this.map.isMoving()) return;
     // Gliding from far away would only fetch the tiles in between.
     const near = Math.abs(x / size.width - 0.5) < 2 && Math.abs(y / size.height - 0.5) < 2;
     const duration = glide && near ? GLIDE_MS : 0;

@@ -13,7 +13,7 @@ const APP_MESSAGES = [
   ...new SceneChanges().toReach(
     sceneWith({
       lines: [{ id: 'a', look: 'ahead', points: eastward(4), walkedM: 15, skips: [2], badge: 'A' }],
-      markers: [{ id: 'm', look: 'stop', at: HILL, label: '1' }],
+      markers: [{ look: 'stop', at: HILL, label: '1' }],
       walker: { at: HILL, accuracyM: 5, headingDeg: 90 },
       selection: [0, 0, 1, 1],
     }),

@@ -70,10 +70,17 @@ export function viewPlacing(at: LatLon, pixel: Pixel, wantedZoom: number, size: 
   return { centre: placeAt(mirrored, { centre: at, zoom }, size), zoom };
 }
 
+export function freeMiddle(
+  { width, height }: Size,
+  { top, right, bottom, left }: MapPadding,
+): Pixel {
+  return { x: (width + left - right) / 2, y: (height + top - bottom) / 2 };
+}
+
 /** The view that shows the camera's subject in the part of the map that the padding leaves free. */
 export function viewFor(camera: MapCamera, size: Size, padding: MapPadding, zoom: number): View {
   const { top, right, bottom, left } = padding;
-  const middle = { x: (size.width + left - right) / 2, y: (size.height + top - bottom) / 2 };
+  const middle = freeMiddle(size, padding);
   if ('centre' in camera) return viewPlacing(camera.centre, middle, camera.zoom ?? zoom, size);
 
   const [west, south, east, north] = camera.fit;

@@ -65,8 +65,10 @@ export function PlainLines({ stage, theme, view, size }: Picture): ReactElement 
                 key={i}
                 transform={shiftTo(ring[0])}
                 d={`${linePath(ring, view.zoom)}Z`}
-                fill={inks.start}
-                fillOpacity={look === 'stored' ? 0.25 : 0.1}
+                fill={look === 'stored' ? inks.start : 'none'}
+                fillOpacity={0.14}
+                stroke={look === 'offered' ? inks.start : 'none'}
+                strokeDasharray={[4, 4]}
               />
             ),
         )}
