@@ -30,3 +30,12 @@ export async function saveRouteAs(page: Page, name: string): Promise<void> {
   await tap(page, 'Save route');
   await giveName(page, name);
 }
+
+/** A figure of the screen in front, such as "Length: 2.06 km". */
+export function figure(page: Page, label: string): Locator {
+  return page.getByRole('group', { name: new RegExp(`^${label}:`) });
+}
+
+export function stopRows(page: Page): Locator {
+  return page.getByRole('list', { name: 'Stops' }).getByRole('listitem');
+}

@@ -5,6 +5,7 @@ import { create } from 'zustand';
 
 import type { Course, Route } from '@core/model';
 import { Refusal } from '@core/refusal';
+import { reverseRoute } from '@core/route/editing';
 import { withDatabase } from '@data/database';
 import { listRoutes, readRoute, removeRoute, writeRoute, type RouteSummary } from '@data/routes';
 
@@ -85,6 +86,10 @@ export function renameRoute(id: string, name: string): Promise<Route> {
 
 export function toggleFavorite(id: string): Promise<Route> {
   return changeRoute(id, ({ favorite }) => ({ favorite: !favorite }), { save: true });
+}
+
+export function turnRoute(id: string): Promise<Route> {
+  return changeRoute(id, reverseRoute);
 }
 
 /** Walks along the route keep their own copy of it. */

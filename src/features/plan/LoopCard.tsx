@@ -62,19 +62,21 @@ export function LoopCard({
           <View style={styles.figures}>
             <Text style={styles.duration}>{duration}</Text>
             <Text style={[styles.length, soft]}>{length}</Text>
+            <View style={styles.terrain}>
+              {elevationProfile && (
+                <View style={styles.profile}>
+                  <MiniProfile profile={elevationProfile} color={color} height={24} />
+                </View>
+              )}
+              {climb && <Icon source="arrow-top-right" size={14} color={palette.softInk} />}
+              <Text variant="labelMedium" style={soft}>
+                {climb ?? NO_TERRAIN}
+              </Text>
+            </View>
           </View>
-          <Text variant="bodySmall" style={soft}>
+          <Text variant="bodySmall" style={[styles.note, soft]}>
             {note}
           </Text>
-        </View>
-        <View style={styles.terrain}>
-          {elevationProfile && <MiniProfile profile={elevationProfile} color={color} height={24} />}
-          <View style={styles.climb}>
-            {climb && <Icon source="arrow-top-right" size={14} color={palette.softInk} />}
-            <Text variant="labelMedium" style={[styles.climbText, soft]}>
-              {climb ?? NO_TERRAIN}
-            </Text>
-          </View>
         </View>
       </>
     </TouchableRipple>
@@ -92,11 +94,11 @@ const styles = StyleSheet.create({
   },
   disc: { width: 28, height: 28, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
   letter: { fontFamily: FONT.bold, fontSize: 15 },
-  words: { flex: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  words: { flex: 1, gap: 2 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   duration: { fontFamily: FONT.bold, fontSize: 19, fontVariant: ['tabular-nums'] },
   length: { fontFamily: FONT.medium, fontSize: 16, fontVariant: ['tabular-nums'] },
-  terrain: { width: '22%', minWidth: 64, gap: 2 },
-  climb: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
-  climbText: { flexShrink: 1, textAlign: 'right' },
+  terrain: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  profile: { flexGrow: 1, width: 40, maxWidth: 104, marginRight: 6 },
+  note: { fontSize: 13 },
 });

@@ -59,7 +59,7 @@ function Comparison({ offer }: { offer: Offer }): ReactElement {
         lines={lines}
         markers={markers}
         camera={{ fit }}
-        padding={{ top: insets.top + MARGIN, bottom: bottom + cardHeight }}
+        padding={{ top: insets.top + TOUCH / 2, bottom: bottom + cardHeight }}
         onLinePress={(id) => setTappedId(id === tappedId ? undefined : id)}
         onPress={picked && (() => setTappedId(undefined))}
       />

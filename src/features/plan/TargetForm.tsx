@@ -29,10 +29,11 @@ export function TargetForm({ start, editing, onEditing }: TargetFormProps): Reac
   const searching = usePlanning(({ progress }) => progress !== null);
   const locating = useStart((state) => state.locating && !state.chosen);
   const lastTarget = useSettings((settings) => settings.lastTarget);
+  const chosen = useStart((state) => state.chosen);
   const [tried, setTried] = useState<{ request: string; failure?: string }>();
 
   // What was said of one request is not said of the next.
-  const request = [start.lat, start.lon, field.mode, field.text].join();
+  const request = JSON.stringify([chosen, field.mode, field.text]);
   const verdict = tried?.request === request ? tried : undefined;
 
   useEffect(() => prepareSearch(start, lastTarget), [start, lastTarget]);
@@ -70,7 +71,7 @@ export function TargetForm({ start, editing, onEditing }: TargetFormProps): Reac
         {searching ? (
           <SearchProgress text={locating ? 'Finding your location…' : 'Finding loops…'} />
         ) : (
-          <ActionButton icon="map-marker-path" onPress={submit}>
+          <ActionButton icon="magnify" onPress={submit}>
             Find loops
           </ActionButton>
         )}

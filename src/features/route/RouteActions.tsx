@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
 import type { Route } from '@core/model';
 import { ScheduleSheet } from '@features/schedule/ScheduleSheet';
@@ -7,9 +8,35 @@ import { useStartWalk } from '@features/walk/useStartWalk';
 import { attempt, notify } from '@state/notices';
 import { renameRoute, saveRoute } from '@state/routes';
 import { ActionButton } from '@ui/ActionButton';
-import { GlyphButton } from '@ui/GlyphButton';
 import { NameDialog } from '@ui/NameDialog';
-import { usePalette } from '@ui/theme';
+import { TOUCH, usePalette } from '@ui/theme';
+
+interface SideActionProps {
+  icon: string;
+  text: string;
+  label?: string;
+  onPress: () => void;
+}
+
+function SideAction({ icon, text, label = text, onPress }: SideActionProps): ReactElement {
+  const { green } = usePalette();
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={styles.side}
+    >
+      <>
+        <Icon source={icon} size={22} color={green} />
+        <Text variant="labelMedium" maxFontSizeMultiplier={1.3} style={{ color: green }}>
+          {text}
+        </Text>
+      </>
+    </TouchableRipple>
+  );
+}
 
 /** Save or rename, schedule, and start. Each of them saves a loop that is not saved yet. */
 export function RouteActions({ route, saved }: { route: Route; saved: boolean }): ReactElement {
@@ -28,13 +55,13 @@ export function RouteActions({ route, saved }: { route: Route; saved: boolean })
 
   return (
     <View style={[styles.actions, { borderColor: rule }]}>
-      <GlyphButton
-        tonal
-        icon={saved ? 'pencil-outline' : 'content-save-outline'}
+      <SideAction
+        icon={saved ? 'pencil-outline' : 'bookmark-plus-outline'}
+        text={saved ? 'Rename' : 'Save'}
         label={saved ? 'Rename route' : 'Save route'}
         onPress={() => ask('name')}
       />
-      <GlyphButton tonal icon="calendar-clock" label="Schedule" onPress={() => ask('schedule')} />
+      <SideAction icon="calendar-clock-outline" text="Schedule" onPress={() => ask('schedule')} />
       <ActionButton
         icon="walk"
         loading={starting}
@@ -64,10 +91,18 @@ export function RouteActions({ route, saved }: { route: Route; saved: boolean })
 const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
-    gap: 8,
-    paddingHorizontal: 12,
-    paddingVertical: 10,
+    alignItems: 'center',
+    padding: 8,
+    paddingRight: 12,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  start: { flex: 1 },
+  side: {
+    minWidth: 64,
+    minHeight: TOUCH,
+    paddingHorizontal: 6,
+    borderRadius: 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  start: { flex: 1, marginLeft: 8 },
 });

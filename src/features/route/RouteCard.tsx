@@ -1,12 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { Icon, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import type { LatLon, Route } from '@core/model';
-import { MAX_STOPS } from '@core/planning/stops';
 import { directionText } from '@core/track/direction';
 import { distanceIn, durationText, heightIn } from '@core/units';
+import { attempt } from '@state/notices';
+import { toggleFavorite, turnRoute } from '@state/routes';
 import { useSettings } from '@state/settings';
 import { Figure, FigureRow } from '@ui/Figure';
 import { FloatingCard } from '@ui/FloatingCard';
@@ -26,34 +27,43 @@ interface RouteCardProps {
 
 /** A route's figures, profile, stops and actions. It can be raised to show a long list of stops. */
 export function RouteCard({ route, saved, onPoint, onHeight }: RouteCardProps): ReactElement {
-  const { softInk, green } = usePalette();
+  const { id, stops, gainM, favorite } = route;
+  const { softInk } = usePalette();
   const units = useSettings((settings) => settings.units);
   const [raised, setRaised] = useState(false);
-  const [heights, setHeights] = useState({ content: 0, window: 0 });
-  const { stops, gainM } = route;
-  const overflows = heights.content > heights.window + 1;
+  const [contentHeight, setContentHeight] = useState(0);
+  const [windowHeight, setWindowHeight] = useState(Infinity);
+  const scroller = useRef<ScrollView>(null);
+  const stopCount = useRef(stops.length);
+
+  function onContentSize(_: number, height: number): void {
+    setContentHeight(height);
+    // On a small screen a new stop would be out of sight.
+    if (stops.length > stopCount.current) scroller.current?.scrollToEnd();
+    stopCount.current = stops.length;
+  }
 
   return (
     <FloatingCard
       onLayout={(event) => raised || onHeight(event.nativeEvent.layout.height)}
-      style={[styles.card, { maxHeight: raised ? '88%' : '52%' }]}
+      style={[styles.card, { maxHeight: raised ? '88%' : '51%' }]}
     >
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text
-            role="heading"
-            aria-level={1}
-            variant="titleMedium"
-            numberOfLines={raised ? 4 : 1}
-            style={styles.name}
-          >
-            {route.name}
-          </Text>
-          <Text variant="bodySmall" style={{ color: softInk }}>
-            {directionText(route)}
-          </Text>
-        </View>
-        {(raised || overflows) && (
+      <View style={[styles.row, styles.header]}>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant="titleMedium"
+          numberOfLines={raised ? 5 : 2}
+          style={styles.name}
+        >
+          {route.name}
+        </Text>
+        <GlyphButton
+          icon={favorite ? 'heart' : 'heart-outline'}
+          label={favorite ? 'Remove from favorites' : 'Add to favorites'}
+          onPress={() => void attempt(() => toggleFavorite(id))}
+        />
+        {(raised || contentHeight > windowHeight + 1) && (
           <GlyphButton
             icon={raised ? 'chevron-down' : 'chevron-up'}
             label={raised ? 'Show more map' : 'Show more details'}
@@ -62,13 +72,11 @@ export function RouteCard({ route, saved, onPoint, onHeight }: RouteCardProps): 
         )}
       </View>
       <ScrollView
+        ref={scroller}
         bounces={false}
         persistentScrollbar
-        onLayout={({ nativeEvent }) =>
-          setHeights((was) => ({ ...was, window: nativeEvent.layout.height }))
-        }
-        onContentSizeChange={(_, content) => setHeights((was) => ({ ...was, content }))}
-        tabIndex={0}
+        onLayout={(event) => setWindowHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={onContentSize}
       >
         <View style={styles.details}>
           <FigureRow>
@@ -78,15 +86,17 @@ export function RouteCard({ route, saved, onPoint, onHeight }: RouteCardProps): 
           </FigureRow>
           <RouteProfile route={route} units={units} onPoint={onPoint} />
         </View>
-        {stops.length > 0 && <StopList route={route} units={units} />}
-        <View style={styles.hint}>
-          <Icon source="map-marker-plus-outline" size={20} color={green} />
-          <Text variant="bodyMedium" style={styles.titles}>
-            {stops.length < MAX_STOPS
-              ? 'Tap the map to add a stop'
-              : `A route can have ${MAX_STOPS} stops`}
+        <View style={styles.row}>
+          <Text variant="bodyMedium" style={[styles.direction, { color: softInk }]}>
+            {directionText(route)}
           </Text>
+          <GlyphButton
+            icon="swap-horizontal"
+            label="Reverse direction"
+            onPress={() => void attempt(() => turnRoute(id))}
+          />
         </View>
+        {stops.length > 0 && <StopList route={route} units={units} />}
       </ScrollView>
       <RouteActions route={route} saved={saved} />
     </FloatingCard>
@@ -95,23 +105,9 @@ export function RouteCard({ route, saved, onPoint, onHeight }: RouteCardProps): 
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 56,
-    paddingLeft: GUTTER,
-    paddingRight: 4,
-    paddingTop: 8,
-    paddingBottom: 4,
-  },
-  titles: { flex: 1 },
-  name: { textAlign: 'left' },
-  details: { paddingHorizontal: GUTTER, paddingVertical: 4, gap: 8 },
-  hint: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 8,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4 },
+  header: { paddingTop: 4 },
+  name: { flex: 1, fontSize: 17, lineHeight: 21, textAlign: 'left' },
+  details: { paddingHorizontal: GUTTER, gap: 8 },
+  direction: { flex: 1 },
 });

@@ -9,20 +9,22 @@ import type { LatLon, Route } from '@core/model';
 import { distanceIn, durationText, spell } from '@core/units';
 import { WalkMap, type WalkMapHandle } from '@features/map/WalkMap';
 import { attempt, notify } from '@state/notices';
-import { toggleFavorite, useDrafts, useStoredRoute } from '@state/routes';
+import { useDrafts, useStoredRoute } from '@state/routes';
 import { useSettings } from '@state/settings';
 import { addStop } from '@state/stops';
 import { Loaded } from '@ui/Loaded';
 import { MapRail, RoundButton } from '@ui/MapRail';
 import { goBack, Page } from '@ui/Page';
+import { TOUCH } from '@ui/theme';
 
 import { RouteCard } from './RouteCard';
 import { RouteMenu } from './RouteMenu';
+import { StopHint } from './StopHint';
 
 const MARGIN = 12;
 
 function RouteDetail({ route, saved }: { route: Route; saved: boolean }): ReactElement {
-  const { id, geometry, skips, favorite } = route;
+  const { id, geometry, skips } = route;
   const map = useRef<WalkMapHandle>(null);
   const insets = useSafeAreaInsets();
   const units = useSettings((settings) => settings.units);
@@ -45,21 +47,16 @@ function RouteDetail({ route, saved }: { route: Route; saved: boolean }): ReactE
         lines={[{ id, points: geometry, skips, look: 'track', arrows: true }]}
         markers={courseMarkers(route)}
         camera={moved ? null : { fit }}
-        padding={{ top: insets.top + MARGIN, bottom: bottom + cardHeight }}
+        padding={{ top: insets.top + TOUCH, bottom: bottom + cardHeight }}
         onPress={(at) => void attempt(() => add(at))}
         onUserMove={() => setMoved(true)}
       />
+      <StopHint count={route.stops.length} />
       <MapRail side="left">
         <RoundButton icon="arrow-left" label="Back" onPress={goBack} />
       </MapRail>
       <MapRail>
         <RouteMenu route={route} saved={saved} />
-        <RoundButton
-          icon={favorite ? 'heart' : 'heart-outline'}
-          label={favorite ? 'Remove from favorites' : 'Add to favorites'}
-          active={favorite}
-          onPress={() => void attempt(() => toggleFavorite(id))}
-        />
         {moved && (
           <RoundButton
             icon="fit-to-screen-outline"

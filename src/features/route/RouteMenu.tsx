@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Route } from '@core/model';
-import { reverseRoute } from '@core/route/editing';
 import { exportRoute } from '@state/exporting';
 import { attempt } from '@state/notices';
-import { changeRoute, deleteRoute } from '@state/routes';
+import { deleteRoute } from '@state/routes';
 import { ActionButton } from '@ui/ActionButton';
 import { ConfirmDialog } from '@ui/ConfirmDialog';
 import { ListRow } from '@ui/ListRow';
@@ -31,12 +30,6 @@ export function RouteMenu({ route, saved }: { route: Route; saved: boolean }): R
       <RoundButton icon="dots-vertical" label="More actions" onPress={() => show('menu')} />
       <Prompt visible={showing === 'menu'} title="This route" onDismiss={close} actions={cancel}>
         <View style={styles.rows}>
-          <ListRow
-            icon="swap-horizontal"
-            title="Reverse direction"
-            end={null}
-            onPress={run(() => changeRoute(route.id, reverseRoute))}
-          />
           <ListRow
             icon="export-variant"
             title="Export GPX"

@@ -41,7 +41,7 @@ export function StopList({ route, units }: { route: Route; units: Units }): Reac
             stop={stop}
             index={index}
             count={stops.length}
-            where={`${whereFrom(route.start, stop, units)} of the start`}
+            where={`${whereFrom(route.start, stop, units)} of start`}
             height={height}
             order={order}
             onMove={move}
