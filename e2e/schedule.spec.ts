@@ -9,7 +9,7 @@ const scheduled = (page, text) => page.getByRole('button', { name: text });
 
 async function openSheet(page, time) {
   await tap(page, 'Schedule');
-  await page.getByLabel('Time', { exact: true }).fill(time);
+  await page.getByRole('textbox', { name: 'Time' }).fill(time);
 }
 
 async function skipTo(page, minutes) {
@@ -41,7 +41,7 @@ test('acceptance 9: a walk 20 min ahead with a 15 min lead is announced 5 min la
   await expect(page).toHaveURL(/\/route\//);
   await tap(page, 'Start');
   await chooseSimulatedWalker(page);
-  await walkOn(page, 100);
+  await walkOn(page, 200);
   await finishWalk(page);
   await tap(page, 'Save');
   await openTab(page, 'Walk');
@@ -70,7 +70,7 @@ test('a past time is refused, a long lead is shortened, and a walk can be remove
   await openSheet(page, '11:59');
   await tap(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('That time has passed');
-  await page.getByLabel('Time', { exact: true }).fill('12:25');
+  await page.getByRole('textbox', { name: 'Time' }).fill('12:25');
   await choose(page, 'When', '60 min before');
   await expect(page.getByText(/the reminder will come 15 min before/)).toBeVisible();
   await tap(page, 'Save');

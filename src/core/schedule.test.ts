@@ -23,6 +23,7 @@ const walk = (id, at, rest) => ({
   at: at.toISOString(),
   status: 'upcoming',
   reminderLeadMin: 15,
+  lengthM: 2000,
   ...rest,
 });
 
@@ -68,6 +69,7 @@ test('a reminder whose time has come is kept, but not set again', () => {
 });
 
 describe('a walk along a scheduled route', () => {
+  const begun = (at, distanceM = 900) => ({ startedAt: at.toISOString(), distanceM });
   const schedule = [
     walk('morning', on(10, '08:00')),
     walk('night', on(10, '23:45')),
@@ -80,12 +82,18 @@ describe('a walk along a scheduled route', () => {
     [11, '00:10', 'night'],
     [11, '12:00', undefined],
   ])('on day %d at %s fulfils %s', (day, time, id) => {
-    expect(fulfilledBy(schedule, on(day, time).toISOString())?.id).toBe(id);
+    expect(fulfilledBy(schedule, begun(on(day, time)))?.id).toBe(id);
   });
 
   test('fulfils only one, however often it is reported', () => {
     const after = [{ ...schedule[0], status: 'done' }, ...schedule.slice(1)];
-    expect(fulfilledBy(after, on(10, '08:05').toISOString())).toBeUndefined();
+    expect(fulfilledBy(after, begun(on(10, '08:05')))).toBeUndefined();
+  });
+
+  test('fulfils none if it was a false start', () => {
+    expect(fulfilledBy(schedule, begun(on(10, '08:00'), 60))).toBeUndefined();
+    const tiny = { ...schedule[0], lengthM: 80 };
+    expect(fulfilledBy([tiny], begun(on(10, '08:00'), 60))).toBe(tiny);
   });
 });
 

@@ -8,7 +8,7 @@ import {
   roundToNearestMinutes,
   startOfDay,
 } from 'date-fns';
-import type { Iso, ReminderLeadMin, ScheduledWalk } from './model';
+import type { Iso, ReminderLeadMin, ScheduledWalk, Walk } from './model';
 
 export const REMINDER_LEADS: readonly ReminderLeadMin[] = [0, 15, 30, 60];
 
@@ -16,6 +16,8 @@ const MINUTE_MS = 60_000;
 const MISSED_AFTER_MS = 60 * MINUTE_MS;
 /** How far a walk on the other side of midnight may be from the time it was scheduled for. */
 const SAME_OUTING_MS = 180 * MINUTE_MS;
+/** A walk shorter than this, and than half its route, was a false start. */
+const FALSE_START_M = 100;
 /** Android holds 50 pending notifications for an app, and iOS 64. */
 const MAX_PENDING_REMINDERS = 50;
 
@@ -77,9 +79,13 @@ export function dueReminders<T extends ScheduledWalk>(
  * Which of a route's scheduled walks a walk along it fulfils: the nearest in time on the same day.
  * Walking the route today leaves next Sunday's plan alone.
  */
-export function fulfilledBy<T extends Timed>(ofRoute: readonly T[], startedAt: Iso): T | undefined {
+export function fulfilledBy<T extends Timed & { lengthM: number }>(
+  ofRoute: readonly T[],
+  { startedAt, distanceM }: Pick<Walk, 'startedAt' | 'distanceM'>,
+): T | undefined {
   const gapMs = ({ at }: T): number => Math.abs(Date.parse(at) - Date.parse(startedAt));
   const [nearest] = ofRoute
+    .filter(({ lengthM }) => distanceM >= Math.min(FALSE_START_M, lengthM / 2))
     .filter((walk) => isSameDay(walk.at, startedAt) || gapMs(walk) <= SAME_OUTING_MS)
     .sort((a, b) => gapMs(a) - gapMs(b));
   return nearest?.status === 'done' ? undefined : nearest;

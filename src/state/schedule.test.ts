@@ -110,7 +110,8 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   test('walking the route marks today’s walk done and cancels its reminder', async () => {
     await schedule(40, 15);
     await schedule(7 * 24 * 60, 0);
-    const walk = { routeId: 'heath', repeatsWalkId: null, startedAt: new Date().toISOString() };
+    const walk = { id: 'new' };
+    await app.addWalk(walk.id, { routeId: 'heath', state: 'finished' });
     await app.markScheduledDone(walk);
     await app.markScheduledDone(walk);
     expect((await entries()).map(({ status }) => status)).toEqual(['done', 'upcoming']);
@@ -121,8 +122,8 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     await app.addRoute('sunday', { source: 'history', sourceWalkId: 'old' });
     await schedule(10, 0);
     await schedule(40, 0, 'sunday');
-    const startedAt = new Date().toISOString();
-    await app.markScheduledDone({ routeId: null, repeatsWalkId: 'old', startedAt });
+    await app.addWalk('new', { repeatsWalkId: 'old', state: 'finished' });
+    await app.markScheduledDone({ id: 'new' });
     expect((await entries()).map(({ status }) => status)).toEqual(['upcoming', 'done']);
   });
 

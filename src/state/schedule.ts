@@ -18,6 +18,7 @@ import {
   writeScheduledDone,
   type ScheduleEntry,
 } from '@data/schedule';
+import { readWalk } from '@data/walks';
 import { reminders } from '@lib/reminders';
 import type { ReminderAccess } from '@lib/remindersTypes';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -115,12 +116,11 @@ export async function cancelSchedulesOfRoute(routeId: string): Promise<void> {
   await dropReminders(ids);
 }
 
-/** Marks done the scheduled walk, if there is one, that this walk fulfils. Safe to repeat. */
-export async function markScheduledDone(
-  walk: Pick<Walk, 'routeId' | 'repeatsWalkId' | 'startedAt'>,
-): Promise<void> {
+/** Marks done the scheduled walk, if there is one, that this stored walk fulfils. Safe to repeat. */
+export async function markScheduledDone({ id }: Pick<Walk, 'id'>): Promise<void> {
   const done = await withDatabase(async (db) => {
-    const fulfilled = fulfilledBy(await listScheduleAlong(db, walk), walk.startedAt);
+    const walk = await readWalk(db, id);
+    const fulfilled = walk && fulfilledBy(await listScheduleAlong(db, walk), walk);
     if (fulfilled) await writeScheduledDone(db, fulfilled.id);
     return fulfilled;
   });

@@ -3,7 +3,7 @@ import type { Goal } from '@core/model';
 import { messageOf } from '@core/refusal';
 import { setGoal } from '@state/goals';
 import { useSettings } from '@state/settings';
-import { ActionButton } from '@ui/ActionButton';
+import { CancelOrSave } from '@ui/CancelOrSave';
 import { Choice } from '@ui/Choice';
 import { Field } from '@ui/Field';
 import { Prompt } from '@ui/Prompt';
@@ -32,14 +32,7 @@ export function GoalDialog({ subject, onDismiss }: GoalDialogProps): ReactElemen
     setGoal(type, target.value).then(onDismiss, (error) => setProblem(messageOf(error)));
   }
 
-  const actions = (
-    <>
-      <ActionButton mode="text" onPress={onDismiss}>
-        Cancel
-      </ActionButton>
-      <ActionButton onPress={save}>Save</ActionButton>
-    </>
-  );
+  const actions = <CancelOrSave onCancel={onDismiss} onSave={save} />;
   return (
     <Prompt
       visible

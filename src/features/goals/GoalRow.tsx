@@ -1,6 +1,6 @@
 import { goalAmountText, goalProgress, type WeekTotals } from '@core/goals';
 import type { Goal, Units } from '@core/model';
-import { PageAction } from '@ui/Page';
+import { GlyphButton } from '@ui/GlyphButton';
 import { GUTTER, usePalette } from '@ui/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -39,8 +39,8 @@ export function GoalRow({ goal, totals, units, onEdit, onDelete }: GoalRowProps)
           </Text>
         </View>
         <View style={styles.actions}>
-          <PageAction icon="pencil-outline" label={`Edit goal: ${name}`} onPress={onEdit} />
-          <PageAction icon="trash-can-outline" label={`Delete goal: ${name}`} onPress={onDelete} />
+          <GlyphButton icon="pencil-outline" label={`Edit goal: ${name}`} onPress={onEdit} />
+          <GlyphButton icon="trash-can-outline" label={`Delete goal: ${name}`} onPress={onDelete} />
         </View>
       </View>
     </View>

@@ -10,12 +10,12 @@ import {
 } from '@core/schedule';
 import { notify } from '@state/notices';
 import { scheduleWalk, type Scheduled } from '@state/schedule';
-import { ActionButton } from '@ui/ActionButton';
 import { Callout } from '@ui/Callout';
 import { Prompt } from '@ui/Prompt';
 import { startOfMinute } from 'date-fns';
 import { useRef, useState, type ReactElement } from 'react';
 import { Switch } from 'react-native-paper';
+import { CancelOrSave } from '@ui/CancelOrSave';
 import { Choice } from '@ui/Choice';
 import { FormRow } from '@ui/FormRow';
 import { PretendPermission } from './PretendNotifications';
@@ -48,6 +48,8 @@ function OpenSheet({ onDismiss, getRouteId }: ScheduleSheetProps): ReactElement 
   const [leadMin, setLeadMin] = useState<ReminderLeadMin>(15);
   const [failure, setFailure] = useState<string>();
   const [trouble, setTrouble] = useState<ReminderTrouble>();
+  const [busy, setBusy] = useState(false);
+  // Two taps can come before the render that shows the first.
   const saving = useRef(false);
 
   const problem = timeProblem(at, now);
@@ -56,6 +58,7 @@ function OpenSheet({ onDismiss, getRouteId }: ScheduleSheetProps): ReactElement 
   async function save(): Promise<void> {
     if (saving.current) return;
     saving.current = true;
+    setBusy(true);
     try {
       const scheduled = await scheduleWalk({ at, leadMin: remind ? leadMin : null, getRouteId });
       if (scheduled.reminder !== 'exact' && scheduled.reminder !== 'none')
@@ -65,6 +68,7 @@ function OpenSheet({ onDismiss, getRouteId }: ScheduleSheetProps): ReactElement 
     } catch (error) {
       setFailure(messageOf(error));
       saving.current = false;
+      setBusy(false);
     }
   }
 
@@ -74,14 +78,7 @@ function OpenSheet({ onDismiss, getRouteId }: ScheduleSheetProps): ReactElement 
   }
 
   if (trouble) return <ReminderNotice trouble={trouble} at={at} onDismiss={onDismiss} />;
-  const actions = (
-    <>
-      <ActionButton mode="text" onPress={onDismiss}>
-        Cancel
-      </ActionButton>
-      <ActionButton onPress={save}>Save</ActionButton>
-    </>
-  );
+  const actions = <CancelOrSave onCancel={onDismiss} onSave={save} saving={busy} />;
   return (
     <Prompt visible title="Schedule this walk" dismissable={false} {...{ onDismiss, actions }}>
       <WhenFields value={at} onChange={changeTime} />

@@ -6,7 +6,7 @@ import { unschedule } from '@state/schedule';
 import { useSettings } from '@state/settings';
 import { ConfirmDialog } from '@ui/ConfirmDialog';
 import { ListRow } from '@ui/ListRow';
-import { PageAction } from '@ui/Page';
+import { GlyphButton } from '@ui/GlyphButton';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
@@ -39,7 +39,7 @@ export function ScheduledRow({ entry, now }: { entry: ScheduleEntry; now: Date }
         note={`${when} · ${spell(distanceIn(units, entry.lengthM))}\n${state}`}
         onPress={() => router.push(`/route/${entry.routeId}`)}
         end={
-          <PageAction
+          <GlyphButton
             icon="close"
             label={`Remove from schedule: ${entry.routeName}, ${when}`}
             onPress={status === 'upcoming' ? () => setAsking(true) : remove}
