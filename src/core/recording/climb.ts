@@ -8,6 +8,8 @@ import { clamp } from './sample';
 interface Altimeter {
   t: number;
   levelM: number;
+  /** The smallest rise that stands out from the wander. */
+  leastRiseM: number;
   lastM: number;
   lastRiseM: number;
   jitterM: number;
@@ -57,16 +59,27 @@ export function beginClimb(gainM = 0, offsetM = 0): Climb {
 
 function read(before: Altimeter | null, t: number, altitudeM: number): Altimeter {
   if (!before)
-    return { t, levelM: altitudeM, lastM: altitudeM, lastRiseM: 0, jitterM: 0, count: 0 };
+    return {
+      t,
+      levelM: altitudeM,
+      leastRiseM: LEAST_GPS_RISE_M,
+      lastM: altitudeM,
+      lastRiseM: 0,
+      jitterM: 0,
+      count: 0,
+    };
   const riseM = altitudeM - before.lastM;
   // A slope repeats its last rise; noise does not.
   const missM = Math.min(Math.abs(riseM), Math.abs(riseM - before.lastRiseM));
   const count = Math.min(before.count + 1, JITTER_MEMORY);
-  const jitterM = before.jitterM + (missM - before.jitterM) / count;
-  const share = 1 - Math.exp(-(t - before.t) / 1000 / (15 + 8 * jitterM));
+  // Trouble is believed sooner than calm.
+  const memory = missM > before.jitterM ? Math.min(count, JITTER_MEMORY / 2) : count;
+  const jitterM = before.jitterM + (missM - before.jitterM) / memory;
+  const share = 1 - Math.exp(-(t - before.t) / 1000 / (10 + 5 * jitterM));
   const levelM =
     before.levelM + (altitudeM - before.levelM) * Math.max(share, 1 / (count + 1) ** 1.5);
-  return { t, levelM, lastM: altitudeM, lastRiseM: riseM, jitterM, count };
+  const leastRiseM = LEAST_GPS_RISE_M + Math.min(3 * jitterM, 4) + 3 * jitterM * Math.sqrt(share);
+  return { t, levelM, leastRiseM, lastM: altitudeM, lastRiseM: riseM, jitterM, count };
 }
 
 export function addFootfall(climb: Climb, { t, movedM, terrainM, altitudeM }: Footfall): void {
@@ -89,7 +102,7 @@ export function addFootfall(climb: Climb, { t, movedM, terrainM, altitudeM }: Fo
     if (climb.heightM === null) return restartAt(climb, readM);
     const mostM = STEEPEST * movedM;
     const heightM = clamp(readM, climb.heightM - mostM, climb.heightM + mostM);
-    moveTo(climb, heightM, LEAST_GPS_RISE_M + 2 * altimeter.jitterM);
+    moveTo(climb, heightM, altimeter.leastRiseM);
   }
   climb.onTerrain = terrainM !== null;
 }

@@ -4,7 +4,7 @@ import type { LatLon, TrackPoint, Units } from '../model';
 import { METRES_PER_UNIT } from '../units';
 import { addFootfall, beginClimb, type Climb, settleHeight } from './climb';
 import type { HeightAt } from './events';
-import type { Leg } from './motion';
+import type { Leg } from './legs';
 import { crossing } from './splits';
 
 /** The last whole kilometer or mile passed. */
@@ -29,6 +29,8 @@ export interface Ledger {
   last: TrackPoint | null;
   /** `last` ends a stand so far, and is written only once the stand is over. */
   isHeld: boolean;
+  /** The last point of the stretch before. */
+  closed: TrackPoint | null;
   milestones: Record<Units, Milestone>;
   climb: Climb;
 }
@@ -46,6 +48,7 @@ export function beginLedger(t: number, autoPause: boolean): Ledger {
     opening: { t, movingS: 0 },
     last: null,
     isHeld: false,
+    closed: null,
     milestones: { km: NO_MILESTONE, mi: NO_MILESTONE },
     climb: beginClimb(),
   };
@@ -131,14 +134,24 @@ function release(ledger: Ledger, points: TrackPoint[]): void {
 /** Ends the stretch with a point that carries the totals as they stand. */
 export function closeStretch(ledger: Ledger, points: TrackPoint[]): void {
   const { last, t, movingS } = ledger;
-  if (!last) return;
+  if (!last) return closeUnseen(ledger, points);
   if (t > last.t) {
     ledger.last = { ...last, t, movingS };
     if (!ledger.isHeld) points.push(ledger.last);
   }
   release(ledger, points);
   ledger.stretch += 1;
+  ledger.closed = ledger.last;
   forgetPlace(ledger);
+}
+
+/** Moving time in which no fix came goes on the last place known, so that the splits hold it. */
+function closeUnseen(ledger: Ledger, points: TrackPoint[]): void {
+  const { closed, t, movingS } = ledger;
+  if (!closed || movingS === closed.movingS) return;
+  ledger.closed = { ...closed, t, movingS, paused: true };
+  ledger.opening = null;
+  points.push(ledger.closed);
 }
 
 /** The next leg starts afresh, with no line or climb that leads to it. */

@@ -44,7 +44,7 @@ function neighborBefore(recent: Timed[], later: Timed): Timed | undefined {
 
 /** One sharp turn or wild fix moves the mean only a little. */
 function drawn(mean: number, miss: number, count: number): number {
-  return mean + (Math.min(miss, 3 * mean + 0.03) - mean) / count;
+  return mean + (Math.min(miss, 2 * mean + 0.02) - mean) / count;
 }
 
 export function hear(noise: Noise, last: Sample): Noise {

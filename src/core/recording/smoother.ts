@@ -1,8 +1,11 @@
 /**
  * The likeliest line through noisy samples: a constant-velocity Kalman filter, then the
- * Rauch-Tung-Striebel pass back over it. Unlike the filter alone it neither lags nor overshoots at
- * a corner, and with little jitter it leaves the samples where they are.
+ * Rauch-Tung-Striebel pass back over it. Unlike the filter alone it neither lags nor overshoots.
+ *
+ * Walkers go straight for long spells and then turn or stop at once. So the line is fitted again,
+ * left freer wherever the fit before had to bend hard. Straights stay straight and corners sharp.
  */
+import { WALKING_MPS } from '../route/duration';
 import { jitterM, type Noise } from './noise';
 import type { Sample, Timed } from './sample';
 
@@ -16,11 +19,20 @@ interface Filtered extends Estimate {
   pp: number;
   pv: number;
   vv: number;
+  /** How freely the velocity could change on the way here, in m²/s³. */
+  agility: number;
 }
 
-/** How freely a walker's velocity changes, in m²/s³. */
-const AGILITY = 0.02;
+/** At the usual walking speed. A slower walker's velocity changes less. */
+const AGILITY = 0.01;
+const SLOWEST_SHARE = 0.5;
 const LEAST_VARIANCE_M2 = 0.001;
+/**
+ * Fixes rated worse than this come from reflections and Wi-Fi, whose errors linger. Several in a
+ * row tell little more than one, so each counts for less, down to a limit.
+ */
+const OPEN_SKY_M = 10;
+const MOST_DISCOUNT = 16;
 const UNKNOWN_POSITION_M2 = 1e6;
 const UNKNOWN_VELOCITY_M2_S2 = 2;
 
@@ -33,47 +45,69 @@ export function smooth(
   pinned: boolean,
   samples: readonly Sample[],
   noise: Noise,
+  paceMps: number,
 ): Estimate[] {
-  let { t, x, y, vx, vy } = from;
-  let pp = pinned ? 0 : UNKNOWN_POSITION_M2;
-  let pv = 0;
-  let vv = pinned ? 0 : UNKNOWN_VELOCITY_M2_S2;
-  const line: Filtered[] = [{ t, x, y, vx, vy, pp, pv, vv }];
-  const jitterShare = jitterM(noise, 1);
+  const { t, x, y, vx, vy } = from;
+  const pp = pinned ? 0 : UNKNOWN_POSITION_M2;
+  const vv = pinned ? 0 : UNKNOWN_VELOCITY_M2_S2;
+  const agility = AGILITY * Math.max(SLOWEST_SHARE, paceMps / WALKING_MPS) ** 2;
+  const line: Filtered[] = [{ t, x, y, vx, vy, pp, pv: 0, vv, agility }];
+  for (let i = 0; i < samples.length; i++)
+    line.push({ t: samples[i]!.t, x, y, vx, vy, pp, pv: 0, vv, agility });
 
+  const jitterShare = jitterM(noise, 1);
+  fit(line, samples, jitterShare);
+  for (let i = pinned ? 1 : 2; i < line.length; i++) {
+    const before = line[i - 1]!;
+    const here = line[i]!;
+    const turnX = here.vx - before.vx;
+    const turnY = here.vy - before.vy;
+    // 1 is as much bending as the first fit expected.
+    const bend = (turnX * turnX + turnY * turnY) / ((agility * (here.t - before.t)) / 1000);
+    here.agility = agility * (0.5 + 2.5 * bend * Math.sqrt(bend));
+  }
+  fit(line, samples, jitterShare);
+  return line;
+}
+
+function fit(line: Filtered[], samples: readonly Sample[], jitterShare: number): void {
+  let { t, x, y, vx, vy, pp, pv, vv } = line[0]!;
   for (let i = 0; i < samples.length; i++) {
     const sample = samples[i]!;
+    const here = line[i + 1]!;
+    const { agility } = here;
     const dt = (sample.t - t) / 1000;
     t = sample.t;
-    pp += dt * (2 * pv + dt * (vv + (AGILITY * dt) / 3));
-    pv += dt * (vv + (AGILITY * dt) / 2);
-    vv += AGILITY * dt;
+    pp += dt * (2 * pv + dt * (vv + (agility * dt) / 3));
+    pv += dt * (vv + (agility * dt) / 2);
+    vv += agility * dt;
     const jitter = jitterShare * sample.accuracyM;
-    const spread = pp + jitter * jitter + LEAST_VARIANCE_M2;
+    const rating = (sample.accuracyM * sample.accuracyM) / (OPEN_SKY_M * OPEN_SKY_M);
+    const discount = Math.min(1 + rating * rating, MOST_DISCOUNT);
+    const spread = pp + jitter * jitter * discount + LEAST_VARIANCE_M2;
     const toPosition = pp / spread;
     const toVelocity = pv / spread;
     const missX = sample.x - x - vx * dt;
     const missY = sample.y - y - vy * dt;
-    x += vx * dt + toPosition * missX;
-    y += vy * dt + toPosition * missY;
-    vx += toVelocity * missX;
-    vy += toVelocity * missY;
-    vv -= toVelocity * pv;
-    pv -= toPosition * pv;
-    pp -= toPosition * pp;
-    line.push({ t, x, y, vx, vy, pp, pv, vv });
+    here.x = x += vx * dt + toPosition * missX;
+    here.y = y += vy * dt + toPosition * missY;
+    here.vx = vx += toVelocity * missX;
+    here.vy = vy += toVelocity * missY;
+    here.vv = vv -= toVelocity * pv;
+    here.pv = pv -= toPosition * pv;
+    here.pp = pp -= toPosition * pp;
   }
   for (let i = samples.length - 1; i >= 1; i--) correct(line[i]!, line[i + 1]!);
-  return line;
 }
 
 /** Moves an estimate by what the one after it, already corrected, has shown. */
-function correct(here: Filtered, next: Estimate): void {
+function correct(here: Filtered, next: Filtered): void {
   const { pp, pv, vv } = here;
+  const { agility } = next;
   const dt = (next.t - here.t) / 1000;
-  const aheadPp = pp + dt * (2 * pv + dt * (vv + (AGILITY * dt) / 3));
-  const aheadPv = pv + dt * (vv + (AGILITY * dt) / 2);
-  const aheadVv = vv + AGILITY * dt;
+  const aheadPp = pp + dt * (2 * pv + dt * (vv + (agility * dt) / 3));
+  const aheadPv = pv + dt * (vv + (agility * dt) / 2);
+  const aheadVv = vv + agility * dt;
   const determinant = aheadPp * aheadVv - aheadPv * aheadPv;
   const crossP = pp + dt * pv;
   const crossV = pv + dt * vv;

@@ -9,6 +9,8 @@ export const PAUSE_AFTER_S = 10;
 export const RESUME_ABOVE_MPS = 0.6;
 /** A receiver's jump is no stronger a sign of walking than a brisk stride. */
 const BRISK_MPS = 2;
+const LEAST_LOST_M = 6;
+const DAWDLING_MPS = (PAUSE_BELOW_MPS + RESUME_ABOVE_MPS) / 2;
 
 /** How uncertain the latest position is: as the phone reports it, and as measured. */
 export interface Doubt {
@@ -50,14 +52,84 @@ export function setOffAt(line: readonly Timed[], paceMps: number): number {
   return lastRun(line, 1, Math.min(paceMps / 2, RESUME_ABOVE_MPS), 1).index;
 }
 
+/** The speed of the straight fit through `samples`, from `first` on. */
+function trendMps(samples: readonly Timed[], first: number): number {
+  const count = samples.length - first;
+  let meanT = 0;
+  for (let i = first; i < samples.length; i++) meanT += (samples[i]!.t - samples[first]!.t) / count;
+  let east = 0;
+  let north = 0;
+  let spread = 0;
+  for (let i = first; i < samples.length; i++) {
+    const seconds = (samples[i]!.t - samples[first]!.t - meanT) / 1000;
+    east += seconds * samples[i]!.x;
+    north += seconds * samples[i]!.y;
+    spread += seconds * seconds;
+  }
+  return Math.sqrt(east * east + north * north) / spread;
+}
+
+/** The last point of a line that is at least `seconds` before its end, or -1. */
+function indexBefore(line: readonly Timed[], seconds: number): number {
+  const last = line[line.length - 1]!;
+  let index = line.length - 1;
+  while (index >= 0 && secondsBetween(line[index]!, last) < seconds) index--;
+  return index;
+}
+
+function staysBelow(line: readonly Timed[], first: number, mps: number): boolean {
+  for (let i = first + 1; i < line.length; i++)
+    if (apartM(line[i - 1]!, line[i]!) >= mps * secondsBetween(line[i - 1]!, line[i]!))
+      return false;
+  return true;
+}
+
+/** After this long below the threshold, even the slowest walker has stopped. */
+export function surelyS(jitterM: number): number {
+  return 2 * PAUSE_AFTER_S + 12 * Math.sqrt(jitterM);
+}
+
+export interface Evidence {
+  /** `line[i]` is the estimate for `samples[i - 1]`. */
+  line: readonly Timed[];
+  samples: readonly Timed[];
+  paceMps: number;
+  jitterM: number;
+  /** The point of the line since which the receiver's own speed has been below the threshold. */
+  quiet: number;
+}
+
 /**
- * Jitter alone can carry a standing walker faster than the threshold, so it is allowed for, and
- * the more so when the receiver's own speed agrees that they stand.
+ * The point of the line at which the walker stopped, or -1. They must have lost clearly more ground
+ * than jitter could explain, so a slow walker's wavering is not taken for a stop. The receiver's
+ * word is believed sooner, but never against the positions: some phones report zero all the way.
  */
-export function hasStopped(from: Timed, to: Timed, doubt: Doubt, receiverAgrees: boolean): boolean {
-  const seconds = secondsBetween(from, to);
-  const allowanceM = doubt.jitterM * (receiverAgrees ? 3 : 1);
-  return seconds >= PAUSE_AFTER_S && apartM(from, to) < PAUSE_BELOW_MPS * seconds + allowanceM;
+export function stoppedAt({ line, samples, paceMps, jitterM, quiet }: Evidence): number {
+  const recent = indexBefore(line, PAUSE_AFTER_S);
+  if (recent < 0) return -1;
+  const last = line[line.length - 1]!;
+  const netMps = (index: number): number =>
+    apartM(line[index]!, last) / secondsBetween(line[index]!, last);
+  const wanderMps = Math.max(PAUSE_BELOW_MPS, paceMps / 2) + (paceMps * jitterM) / PAUSE_AFTER_S;
+  if (quiet <= recent && netMps(quiet) < wanderMps) return quiet;
+  if (!staysBelow(line, recent + 1, PAUSE_BELOW_MPS + jitterM / 2)) return -1;
+
+  const slowed = slowedAt(line, paceMps);
+  const hasDawdled =
+    secondsBetween(line[0]!, last) > 2 * PAUSE_AFTER_S && netMps(0) > PAUSE_BELOW_MPS;
+  const usualMps = hasDawdled ? DAWDLING_MPS : Math.max(paceMps, DAWDLING_MPS);
+  const isStop = (index: number, mps: number): boolean => {
+    const seconds = secondsBetween(line[index]!, last);
+    const isClear = (usualMps - mps) * seconds > LEAST_LOST_M + 5 * jitterM;
+    if (isClear) return mps < PAUSE_BELOW_MPS + jitterM / seconds;
+    return mps < PAUSE_BELOW_MPS && seconds >= surelyS(jitterM);
+  };
+  for (const index of [slowed, slowedAt(line, 0)])
+    if (index <= recent && isStop(index, netMps(index))) return index;
+  // Smoothing coasts on past a stop for a few seconds. The samples themselves do not.
+  for (let i = recent; i >= Math.max(1, recent - 2); i--)
+    if (isStop(i, trendMps(samples, i - 1))) return i;
+  return -1;
 }
 
 /** How far a standing walker's position may wander. */

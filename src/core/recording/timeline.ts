@@ -26,16 +26,10 @@ export function latest({ settled, entries }: Timeline): Tracker {
   return entries[entries.length - 1]?.tracker ?? settled;
 }
 
-/** At one instant, a resume comes before the fix, and any other command after it. */
-function rankOf(event: TrackEvent): number {
-  return event.type === 'fix' ? 1 : event.type === 'resume' ? 0 : 2;
-}
-
+/** At one instant the fix comes first, then the commands in the order in which they were given. */
 function comesAfter(held: TrackEvent, event: TrackEvent): boolean {
   const lead = timeOf(held) - timeOf(event);
-  // Commands at one instant stay in the order in which they were given.
-  const isFix = held.type === 'fix' || event.type === 'fix';
-  return lead > 0 || (lead === 0 && isFix && rankOf(held) > rankOf(event));
+  return lead > 0 || (lead === 0 && held.type !== 'fix' && event.type === 'fix');
 }
 
 /** Returns the same timeline for a fix that is a repeat, or too late. Commands always count. */
@@ -44,10 +38,9 @@ export function insert(timeline: Timeline, event: TrackEvent, heightAt: HeightAt
   let slot = entries.length;
   while (slot > 0 && comesAfter(entries[slot - 1]!.event, event)) slot--;
   if (event.type === 'fix') {
-    const { t } = event.fix;
-    if (t <= settledT) return timeline;
-    for (let i = slot - 1; i >= 0 && timeOf(entries[i]!.event) === t; i--)
-      if (entries[i]!.event.type === 'fix') return timeline;
+    const earlier = entries[slot - 1];
+    if (event.fix.t <= settledT || (earlier && timeOf(earlier.event) === event.fix.t))
+      return timeline;
   }
 
   const redone = entries.slice(0, slot);

@@ -13,7 +13,8 @@ import {
   openStretch,
   spend,
 } from './ledger';
-import { addSample, beginMotion, flushMotion, type Leg, type Motion } from './motion';
+import type { Leg, Motion } from './legs';
+import { addSample, beginMotion, flushMotion } from './motion';
 import { jitterM } from './noise';
 import { merged, type Sample } from './sample';
 import { PAUSE_AFTER_S } from './stillness';
@@ -113,8 +114,8 @@ function sift(work: Work, fix: Fix): void {
   if (verdict.leapt) {
     const { ledger } = tracker;
     const arrivedT = verdict.accepted[0]!.t;
-    flush(work);
     if (tracker.motion.hasWalked) {
+      flush(work);
       closeStretch(ledger, work.points);
       if (arrivedT - ledger.t >= RIDE_MS) spend(ledger, arrivedT, 'skipped');
     } else forgetPlace(ledger);

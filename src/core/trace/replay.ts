@@ -1,7 +1,7 @@
 /** Feeds a trace to the recorder, one fix at a time as a phone would, and watches from outside. */
 import type { Guide } from '../following/guide';
 import { progressOf } from '../following/progress';
-import type { TrackPoint, Units } from '../model';
+import type { TrackPoint } from '../model';
 import type { Fix, RecordingEvent } from '../recording/events';
 import { summarize } from '../recording/readout';
 import { advance, beginRecording, LATENESS_MS } from '../recording/recording';
@@ -29,7 +29,6 @@ export interface Replayed {
 export interface ReplayOptions {
   autoPause: boolean;
   guide?: Guide | null;
-  units?: Units;
 }
 
 /** The times in which the clock did not run. */
@@ -55,21 +54,26 @@ function spanOf(fixes: readonly Fix[]): Span {
   const times = fixes.map((fix) => fix.t);
   if (times.length > 2 && times[1]! - times[0]! > ABANDONED_AFTER_MS) times.shift();
   const firstT = times[0]!;
-  const isReversed = times[times.length - 1]! < firstT;
-  const fresh = times.filter((t) => isReversed || t >= firstT - 2 * LATENESS_MS);
+  const fresh = times.filter((t) => t >= firstT - 2 * LATENESS_MS);
   fresh.sort((a, b) => a - b);
   const [beforeLastT = firstT, lastT = beforeLastT] = fresh.slice(-2);
   const isStray = fresh.length > 2 && lastT - beforeLastT > ABANDONED_AFTER_MS;
   return { fromT: fresh[0]!, toT: isStray ? beforeLastT : lastT };
 }
 
+function isNewestFirst(fixes: readonly Fix[]): boolean {
+  const falls = fixes.filter((fix, i) => i > 0 && fix.t < fixes[i - 1]!.t);
+  return falls.length > 0.9 * (fixes.length - 1);
+}
+
 export function replay(
-  fixes: readonly Fix[],
-  { autoPause, guide = null, units = 'km' }: ReplayOptions,
+  trace: readonly Fix[],
+  { autoPause, guide = null }: ReplayOptions,
 ): { result: Replayed; points: TrackPoint[] } {
+  const fixes = isNewestFirst(trace) ? [...trace].reverse() : trace;
   const span = spanOf(fixes);
   const context = { heightAt: () => null, guide };
-  let state = beginRecording({ startT: span.fromT, autoPause, units });
+  let state = beginRecording({ startT: span.fromT, autoPause, units: 'km' });
   const points: TrackPoint[] = [];
   const spoken: string[] = [];
   const progress: NonNullable<Replayed['progress']> = [];
@@ -82,8 +86,9 @@ export function replay(
     points.push(...next.effects.points);
     spoken.push(...next.effects.say);
     const { following } = state;
-    if (!guide || event.type !== 'fix' || following === before) return;
+    if (!guide || event.type !== 'fix') return;
     const { t } = event.fix;
+    if (t !== state.heard?.t || t === progress[progress.length - 1]?.t) return;
     progress.push({ t, remainingM: tenths(progressOf(guide, following).remainingM) });
     if (before.phase === 'offRoute') offRoute[offRoute.length - 1]!.toT = t;
     else if (following.phase === 'offRoute') offRoute.push({ fromT: t, toT: t });
@@ -93,7 +98,7 @@ export function replay(
 
   const { distanceM, movingTimeS, elapsedS, gainM, tail } = summarize(state, context);
   points.push(...tail);
-  const splits = cutSplits(points, METRES_PER_UNIT[units]);
+  const splits = cutSplits(points, METRES_PER_UNIT.km);
   const result = {
     distanceM: tenths(distanceM),
     movingTimeS,
