@@ -38,9 +38,9 @@ test('acceptance 11: a downloaded 4 km² area plans offline, and outside it asks
   await findLoops(page);
   expect(await loopCards(page).count()).toBeGreaterThan(0);
 
-  await tap(page, 'Back');
+  await context.setOffline(false);
   await context.setGeolocation(WEST_HAMPSTEAD);
-  await tap(page, 'Use my location');
+  await page.goto('/');
   await expect(prompt(page)).toBeVisible();
 });
 

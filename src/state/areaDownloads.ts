@@ -70,6 +70,8 @@ async function download(job: Job): Promise<void> {
       useDownloadProgress.setState({ [job.id]: progress });
   };
   show(0);
+  // If the process is killed now, the last attempt's problem would be the wrong one to show.
+  await withDatabase((db) => markAreaFailed(db, job.id, null));
   // The index is read afresh: by the time of a retry the host may have been rebuilt.
   const quote = quoteArea(await fetchRegions(signal), job.bbox, [], useSettings.getState().units);
   if (quote.problem) throw new Refusal(quote.problem);

@@ -44,8 +44,8 @@ export interface Extract {
   bounds?: Bbox;
 }
 
-/** About forty times Camden. Past this the builder would outgrow Node's default heap. */
-export const MAX_NODES = 8_000_000;
+/** About fourteen times Camden. Past this the builder could outgrow Node’s default heap. */
+const MAX_NODES = 3_000_000;
 
 const AREA_KEYS = [
   'aeroway',

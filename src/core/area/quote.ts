@@ -110,7 +110,7 @@ export function quoteArea(
   }
   const share = shareWithData(regions, bbox);
   if (share === 0) return { ...quote, problem: 'There is no map data here to download.' };
-  const partial = share < 0.9 ? 'Only the part inside the dashed line has map data.' : undefined;
+  const partial = share < 0.5 ? 'Only the part inside the dashed line has map data.' : undefined;
   return { ...quote, warning: storageWarning(totalBytes(held) + downloadBytes) ?? partial };
 }
 
@@ -123,5 +123,6 @@ export function startingPoint(offered: readonly Region[], wanted: LatLon | null)
   const middle = centreOf(region.bbox);
   const inland = region.packages.flatMap(({ bbox, places }) => [centreOf(bbox), ...places]);
   const candidates = [middle, ...inland].filter((point) => hasData([region], point));
-  return nearest(candidates, (at) => at, middle) ?? middle;
+  const unbundled = candidates.filter((point) => !bboxHolds(BUNDLED_AREA.bbox, point));
+  return nearest(unbundled, (at) => at, middle) ?? candidates[0] ?? middle;
 }

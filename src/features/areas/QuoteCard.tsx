@@ -41,12 +41,12 @@ export function QuoteCard({ bbox, quote, note, onHeight }: QuoteCardProps): Reac
   return (
     <FloatingCard style={styles.card} onLayout={(event) => onHeight(event.nativeEvent.layout.height)}>
       <Text variant="bodyMedium" aria-live="polite" style={{ color }}>
-        {quote.problem ?? caution ?? 'Drag the rectangle or its corners, or tap the map to move it.'}
+        {quote.problem ?? caution ?? 'Drag the rectangle or its corners. Shaded areas are on this phone.'}
       </Text>
       <FigureRow>
         <Figure size="small" label="Area" amount={surfaceIn(units, bbox)} />
         <Figure size="small" label="Size" amount={sizeText(quote.sizeBytes)} />
-        <Figure size="small" label="To fetch" amount={sizeText(quote.downloadBytes)} />
+        <Figure size="small" label="New data" amount={sizeText(quote.downloadBytes)} />
       </FigureRow>
       <ActionButton icon="download" disabled={!!quote.problem} onPress={download}>
         Download
