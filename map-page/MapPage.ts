@@ -1,7 +1,7 @@
 import { type GeoJSONSource, Map as MapLibre } from 'maplibre-gl';
 
 import type { Redraw } from '../src/core/map/drawing';
-import { badgePin, cursorPin, markerPin } from '../src/core/map/looks';
+import { cursorPin, fixedPins, type Pin } from '../src/core/map/looks';
 import type { AppMessage } from '../src/core/map/messages';
 import type { MapTheme } from '../src/core/map/scene';
 import { grabSelection } from '../src/core/map/selection';
@@ -18,10 +18,10 @@ import {
   type View,
 } from '../src/core/map/view';
 import { tell } from './bridge';
-import { areaFeatures, collection, pieceFeature } from './features';
+import { areaFeatures, collection, NOTHING_DRAWN, pieceFeature, pinFeature } from './features';
 import { Overlay } from './overlay';
 import { paintImage } from './style/images';
-import { mapStyle } from './style/style';
+import { type DrawnSource, mapStyle } from './style/style';
 import { watchTouches } from './touches';
 
 const GLIDE_MS = 450;
@@ -37,6 +37,7 @@ export class MapPage {
   private readonly overlay: Overlay;
   /** Messages wait here while MapLibre takes in its first style. */
   private early: AppMessage[] | null = [];
+  private pins: Pin[] = [];
   private touched = false;
   private aimDue = false;
 
@@ -46,7 +47,7 @@ export class MapPage {
   ) {
     const map = (this.map = new MapLibre({
       container,
-      style: mapStyle(theme, collection([]), collection([])),
+      style: mapStyle(theme, NOTHING_DRAWN),
       zoom: FIRST_VIEW.zoom,
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
@@ -130,18 +131,7 @@ export class MapPage {
       for (const id of ['detail', 'overview']) map.refreshTiles(id);
     }
     if (told('takesTaps')) map.doubleClickZoom[stage.takesTaps ? 'disable' : 'enable']();
-    if (told('theme', 'markers')) {
-      overlay.setPins(
-        'markers',
-        stage.markers.map((marker) => markerPin(marker, theme)),
-      );
-    }
-    if (told('theme', 'lineStyle', 'linePoints', 'lineGone')) {
-      overlay.setPins(
-        'badges',
-        stage.drawing.badges().map((badge) => badgePin(badge, theme)),
-      );
-    }
+    if (told('theme', 'markers', 'lineStyle', 'linePoints', 'lineGone')) this.redrawPins();
     if (told('theme', 'cursor')) {
       overlay.setPins('cursor', stage.cursor ? [cursorPin(stage.cursor, theme)] : []);
     }
@@ -163,15 +153,19 @@ export class MapPage {
     return { width: this.container.clientWidth, height: this.container.clientHeight };
   }
 
-  private source(id: 'lines' | 'areas'): GeoJSONSource {
+  private source(id: DrawnSource): GeoJSONSource {
     return this.map.getSource<GeoJSONSource>(id)!;
   }
 
   private restyle(): void {
     const { stage, theme } = this;
     const lines = stage.drawing.pieces().map((piece) => pieceFeature(piece, theme));
-    const areas = areaFeatures(stage.coverage, stage.shapes);
-    this.map.setStyle(mapStyle(theme, collection(lines), collection(areas)), { validate: false });
+    const drawn = {
+      lines: collection(lines),
+      areas: collection(areaFeatures(stage.coverage, stage.shapes)),
+      pins: collection(this.pins.map(pinFeature)),
+    };
+    this.map.setStyle(mapStyle(theme, drawn), { validate: false });
     this.overlay.setTheme(theme);
   }
 
@@ -179,6 +173,14 @@ export class MapPage {
     if (gone.length + fresh.length === 0) return;
     const add = fresh.map((piece) => pieceFeature(piece, this.theme));
     void this.source('lines').updateData({ remove: gone, add });
+  }
+
+  private redrawPins(): void {
+    const pins = fixedPins(this.stage, this.theme);
+    if (JSON.stringify(pins) === JSON.stringify(this.pins)) return;
+    this.pins = pins;
+    this.overlay.setPins('fixed', pins);
+    void this.source('pins').setData(collection(pins.map(pinFeature)));
   }
 
   private aim(glide: boolean): void {

@@ -1,7 +1,7 @@
 import type { Feature, FeatureCollection, Position } from 'geojson';
 import { difference, type Geom, union } from 'polyclip-ts';
 
-import { strokeOf } from '../src/core/map/looks';
+import { type Pin, strokeOf } from '../src/core/map/looks';
 import type { Carried } from '../src/core/map/messages';
 import type { Piece } from '../src/core/map/pieces';
 import type { MapTheme } from '../src/core/map/scene';
@@ -10,11 +10,15 @@ import type { LatLon } from '../src/core/model';
 // prettier-ignore
 const WORLD: Geom = [[[-180, -85], [180, -85], [180, 85], [-180, 85], [-180, -85]]];
 
+const CAPTION_ROOM_DP = 28;
+
 const position = ({ lon, lat }: LatLon): [number, number] => [lon, lat];
 
 export function collection(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };
 }
+
+export const NOTHING_DRAWN = { lines: collection([]), areas: collection([]), pins: collection([]) };
 
 /**
  * Drawn from the far end. MapLibre spaces arrows and dots from a line's start, and they would
@@ -29,6 +33,16 @@ export function pieceFeature(piece: Piece, theme: MapTheme): Feature {
     id: key,
     properties: { color, width, arrows, order, level, ...(casing && { casing }) },
     geometry: { type: 'LineString', coordinates: points.map(position).reverse() },
+  };
+}
+
+/** Unseen, it keeps the map's own labels from under a pin and its caption. */
+export function pinFeature({ at, size, caption }: Pin): Feature {
+  const room = caption ? size + CAPTION_ROOM_DP : size;
+  return {
+    type: 'Feature',
+    properties: { room },
+    geometry: { type: 'Point', coordinates: position(at) },
   };
 }
 

@@ -47,8 +47,7 @@ function pinElement({ size, square, fill, ring, ink, text, caption }: Pin): HTML
 export class Overlay {
   private readonly halo = div('halo');
   private readonly groups = {
-    badges: div('badges'),
-    markers: div('markers'),
+    fixed: div('fixed'),
     walker: div('walker'),
     cursor: div('cursor'),
   };

@@ -3,10 +3,10 @@ import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { THEME } from '@testing/mapScene';
 
 import { TILE_LAYERS } from '../../src/core/map/tileSchema';
-import { areaFeatures, collection } from '../features';
+import { areaFeatures, NOTHING_DRAWN } from '../features';
 import { mapStyle } from './style';
 
-const styleOf = (theme = THEME) => mapStyle(theme, collection([]), collection([]));
+const styleOf = (theme = THEME) => mapStyle(theme, NOTHING_DRAWN);
 
 test.each([THEME, { ...THEME, dark: true, units: 'mi' as const }])(
   'the style is valid (dark: $dark)',

@@ -1,7 +1,7 @@
 import type { FeatureCollection } from 'geojson';
 import type { LayerSpecification, SourceSpecification, StyleSpecification } from 'maplibre-gl';
 
-import { ARROW_SPACING_DP, BLANK, CASING_DP } from '../../src/core/map/looks';
+import { ARROW_DP, ARROW_SPACING_DP, BLANK, CASING_DP } from '../../src/core/map/looks';
 import type { MapTheme, TileSource } from '../../src/core/map/scene';
 import { TILE_ZOOMS } from '../../src/core/map/tileSchema';
 import { byZoom, type Expression, ROUND } from './expressions';
@@ -9,6 +9,8 @@ import { labelLayers } from './labels';
 import { type BaseLayer, terrainLayers } from './terrain';
 import { type Shade, TONES } from './tones';
 import { wayLayers } from './ways';
+
+export type DrawnSource = 'lines' | 'areas' | 'pins';
 
 function tileSource(source: TileSource): SourceSpecification {
   const { min, max } = TILE_ZOOMS[source];
@@ -89,8 +91,7 @@ function lineLayers(level: 'under' | 'over'): LayerSpecification[] {
  */
 export function mapStyle(
   theme: MapTheme,
-  lines: FeatureCollection,
-  areas: FeatureCollection,
+  { lines, areas, pins }: Record<DrawnSource, FeatureCollection>,
 ): StyleSpecification {
   const shade = theme.dark ? 'dark' : 'light';
   const tones = TONES[shade];
@@ -108,6 +109,7 @@ export function mapStyle(
     sources: {
       overview: tileSource('overview'),
       detail: tileSource('detail'),
+      pins: { type: 'geojson', data: pins },
       areas: { type: 'geojson', data: areas },
       lines: { type: 'geojson', data: lines, maxzoom: 17 },
     },
@@ -119,6 +121,18 @@ export function mapStyle(
       ...areaLayers(shade, theme),
       ...from('overview', labels).map((layer) => ({ ...layer, maxzoom: detailZoom })),
       ...from('detail', labels),
+      {
+        id: 'pin-room',
+        type: 'symbol',
+        source: 'pins',
+        layout: {
+          'icon-image': `${shade}/arrow`,
+          'icon-size': ['/', ['get', 'room'], ARROW_DP],
+          'icon-padding': 0,
+          'icon-allow-overlap': true,
+        },
+        paint: { 'icon-opacity': 0 },
+      },
       ...lineLayers('under'),
       {
         id: 'dotted',

@@ -2,6 +2,7 @@ import type { LatLon } from '../model';
 import type { Badge } from './drawing';
 import type { Carried } from './messages';
 import type { LineLook, MapInk, MapTheme } from './scene';
+import type { Stage } from './stage';
 
 /** How lines and markers look. The page and the plain map both draw from this. */
 
@@ -16,7 +17,7 @@ export const ARROW_DP = 18;
 /** The ground where there is no data. */
 export const BLANK = {
   light: { ground: '#EBE6D8', grid: '#D3CCB9' },
-  dark: { ground: '#131612', grid: '#2B3129' },
+  dark: { ground: '#0A0C09', grid: '#242A22' },
 };
 
 const WIDTH_DP: Record<LineLook, number> = {
@@ -75,15 +76,23 @@ function pin(at: LatLon, size: number, fill: string, { inks }: MapTheme): Pin {
   return { at, size, fill, square: false, ring: inks.card, ink: inks.card, text: '', caption: '' };
 }
 
-export function markerPin({ at, look, label = '' }: Marker, theme: MapTheme): Pin {
+function markerPin({ at, look, label = '' }: Marker, theme: MapTheme): Pin {
   const { size, fill } = MARKER_PINS[look];
   const words = look === 'stop' && label.length <= 2 ? { text: label } : { caption: label };
   return { ...pin(at, size, theme.inks[fill], theme), square: look === 'finish', ...words };
 }
 
-export function badgePin({ at, text, look, dimmed }: Badge, theme: MapTheme): Pin {
+function badgePin({ at, text, look, dimmed }: Badge, theme: MapTheme): Pin {
   const ink = theme.inks[BADGE_INKS[look] ?? 'card'];
   return { ...pin(at, dimmed ? 24 : 30, theme.inks[look], theme), ink, text };
+}
+
+/** The pins that stay where they are, lowest first. */
+export function fixedPins({ drawing, markers }: Stage, theme: MapTheme): Pin[] {
+  return [
+    ...drawing.badges().map((badge) => badgePin(badge, theme)),
+    ...markers.map((marker) => markerPin(marker, theme)),
+  ];
 }
 
 export function cursorPin(at: LatLon, theme: MapTheme): Pin {

@@ -2,7 +2,7 @@ import { eastward, HILL, sceneWith, THEME } from '@testing/mapScene';
 
 import { bboxAround } from '../geo/bounds';
 import { MapLink } from './link';
-import { markerPin } from './looks';
+import { fixedPins } from './looks';
 import type { PageMessage } from './messages';
 import { type Picture, PlainPage } from './plainPage';
 import { arrowsPath, gridPath, linePath } from './plainPaths';
@@ -31,7 +31,7 @@ function opened(scene: Partial<Scene>) {
   page.start();
   page.resize(SIZE);
   heard.length = 0;
-  return { page, heard, view: () => picture.view };
+  return { page, heard, view: () => picture.view, stage: () => picture.stage };
 }
 
 test('taps and long presses name the ground under them', () => {
@@ -85,7 +85,8 @@ test('the grid covers the map at any zoom', () => {
 });
 
 test('a stop holds its number, and longer text goes underneath', () => {
-  const pin = (label: string) => markerPin({ at: HILL, look: 'stop', label }, THEME);
+  const pin = (label: string) =>
+    fixedPins(opened({ markers: [{ id: 's', at: HILL, look: 'stop', label }] }).stage(), THEME)[0];
   expect(pin('10')).toMatchObject({ text: '10', caption: '' });
   expect(pin('Café')).toMatchObject({ text: '', caption: 'Café' });
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { badgePin, CREDIT, cursorPin, markerPin, type Pin, walkerPin } from '@core/map/looks';
+import { CREDIT, cursorPin, fixedPins, type Pin, walkerPin } from '@core/map/looks';
 import type { Picture } from '@core/map/plainPage';
 import { scaleBar } from '@core/map/scale';
 import { type Pixel, pixelOf } from '@core/map/view';
@@ -43,8 +43,7 @@ export function PlainPins({ stage, theme, view, size }: Picture): ReactElement {
   const { right, bottom, left } = stage.padding;
   const scale = scaleBar(view, theme.units);
   const pins = [
-    ...stage.drawing.badges().map((badge) => badgePin(badge, theme)),
-    ...stage.markers.map((marker) => markerPin(marker, theme)),
+    ...fixedPins(stage, theme),
     ...(stage.walker ? [walkerPin(stage.walker.at, theme)] : []),
     ...(stage.cursor ? [cursorPin(stage.cursor, theme)] : []),
   ];
