@@ -99,6 +99,7 @@ export function listArcs(
 /** Joins cells across their seams. The order in which they are given makes no difference. */
 export function joinGraphs(graphBytes: readonly Uint8Array[]): Network {
   const cells = graphBytes
+
     .map(readGraph)
     .filter((cell) => cell.counts.edges > 0)
     .sort((a, b) => a.lats[0]! - b.lats[0]! || a.lons[0]! - b.lons[0]! || a.lons[1]! - b.lons[1]!);

@@ -55,6 +55,7 @@ const REWORK_KEPT_SHARE = 0.5;
 const REWORK_COST_SHARE = 0.27;
 /** What each crossing or curl adds to a loop's score. */
 const KNOT_SCORE = 0.15;
+const LOOP_DISLIKES = { repeat: 10, beside: 5 };
 
 /** Multiples of these, modulo 1, spread evenly however many are taken. */
 const GOLDEN = 0.618034;
@@ -67,14 +68,15 @@ function farthestM({ order, count, lengthM }: Tree): number {
 }
 
 export function* beginSearch(patch: Patch, aim: Aim): Work<Search> {
-  const start = emptyTrail(patch, KNOT_SCORE * aim.lengthM);
+  const start = emptyTrail(patch, { ...LOOP_DISLIKES, knot: KNOT_SCORE * aim.lengthM });
   const limits = { reachM: HOME_REACH_SHARE * aim.mostM, goal: CENTRE, budgetM: Infinity };
   const tree = yield* growTree(patch, { root: CENTRE, arrival: NONE, trail: start, ...limits });
+  const home = yield* withChords(patch, tree);
   return {
     patch,
     aim,
     start,
-    home: withChords(patch, tree),
+    home,
     extentM: farthestM(tree),
     anchorUses: new Uint8Array(patch.nodeCount),
     tried: new Set(['']),
@@ -141,13 +143,14 @@ function* closeFrom(
   const home =
     care === 'quick'
       ? reprice(patch, search.home, trail)
-      : withChords(patch, yield* grow(search, afresh));
+      : yield* withChords(patch, yield* grow(search, afresh));
   return yield* closeLoops(patch, aim, { trail, onward, home }, CLOSINGS[care]);
 }
 
 /** Lays a trail out through one anchor after another, and closes loops from its tip. */
 export function* attempt(search: Search, number: number): Work<Candidate[]> {
   const trail = yield* layTrail(search, outingOf(number), number & 2 ? 1 : -1);
+  yield;
   return yield* closeFrom(search, trail, number < QUICK_ATTEMPTS ? 'quick' : 'thorough');
 }
 

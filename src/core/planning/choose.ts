@@ -1,4 +1,5 @@
 import type { Patch } from './patch';
+import type { Work } from './work';
 
 interface Scored {
   arcs: number[];
@@ -67,11 +68,12 @@ function completeFrom<T extends Scored>(patch: Patch, first: T, pool: T[]): Choi
 }
 
 /** Up to three loops that score well and overlap little. Sorts the pool. */
-export function chooseLoops<T extends Scored>(patch: Patch, pool: T[]): T[] {
+export function* chooseLoops<T extends Scored>(patch: Patch, pool: T[]): Work<T[]> {
   pool.sort((a, b) => a.score - b.score);
   let best: Choice<T> = { loops: [], total: 0 };
   for (const first of pool.slice(0, FIRSTS_TRIED)) {
     if (best.loops.length === MAX_LOOPS && MAX_LOOPS * first.score >= best.total) break;
+    yield;
     const choice = completeFrom(patch, first, pool);
     const gained = choice.loops.length - best.loops.length;
     if (gained > 0 || (gained === 0 && choice.total < best.total)) best = choice;

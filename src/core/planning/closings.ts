@@ -21,19 +21,22 @@ export interface HomeTree extends Tree {
 }
 
 /** An arc of the tree itself would only give again a loop that closes farther out, or a U-turn. */
-export function withChords({ firstArc, nextArc, tails }: Patch, tree: Tree): HomeTree {
+export function* withChords({ firstArc, nextArc, tails }: Patch, tree: Tree): Work<HomeTree> {
   const { order, count, via, isReached } = tree;
   const chords = new Int32Array(tails.length);
   let found = 0;
-  for (let i = 0; i < count; i++) {
-    const node = order[i]!;
-    const arrival = via[node]!;
-    for (let arc = firstArc[node]!; arc !== NONE; arc = nextArc[arc]!) {
-      if ((arc ^ 1) === arrival) continue;
-      const head = tails[arc ^ 1]!;
-      if (via[head] !== arc || !isReached[head]) chords[found++] = arc ^ 1;
+  const collect = (first: number, end: number): void => {
+    for (let i = first; i < end; i++) {
+      const node = order[i]!;
+      const arrival = via[node]!;
+      for (let arc = firstArc[node]!; arc !== NONE; arc = nextArc[arc]!) {
+        if ((arc ^ 1) === arrival) continue;
+        const head = tails[arc ^ 1]!;
+        if (via[head] !== arc || !isReached[head]) chords[found++] = arc ^ 1;
+      }
     }
-  }
+  };
+  yield* inBatches(() => count, collect);
   return { ...tree, chords: chords.subarray(0, found) };
 }
 
@@ -43,6 +46,9 @@ export interface Meeting {
   onward: Tree;
   home: HomeTree;
 }
+
+/** A metre next to one already walked spoils a loop's fit as this much walked twice does. */
+const BESIDE_AS_REPEATED = 0.25;
 
 interface Closing {
   arc: number;
@@ -112,16 +118,21 @@ export function* closeLoops(
     .map(({ arc }) => {
       const out = wayTo(patch, onward, patch.tails[arc]!);
       const rest = out.concat(arc, wayBack(patch, home, patch.tails[arc ^ 1]!));
-      const { arcs, lengthM, cost, reliefM, sweep, repeatedM } = extend(patch, trail, rest);
+      const { arcs, lengthM, cost, reliefM, sweep, repeatedM, besideM } = extend(
+        patch,
+        trail,
+        rest,
+      );
       const error = errorOf(aim, lengthM, reliefM);
-      const score = scoreOf(error, lengthM, cost, sweep, repeatedM);
+      const retracedM = Math.max(repeatedM, BESIDE_AS_REPEATED * besideM);
+      const score = scoreOf(error, lengthM, cost, sweep, retracedM);
       return {
         arcs,
         lengthM,
         cost,
         repeatedM,
         score,
-        fitsWell: fitsWell(error, lengthM, repeatedM),
+        fitsWell: fitsWell(error, lengthM, retracedM),
       };
     })
     .filter(({ score }) => score < Infinity);

@@ -34,8 +34,11 @@ interface Option extends Contact {
   cost: number;
 }
 
-/** The cost of each metre of the route left out. It is about that of the best of paths. */
-const DROPPED_COST = 0.4;
+/** A detour should above all be short, so a link costs its length plus this much of its usual cost. */
+const SCENERY_WEIGHT = 0.35;
+const DISLIKES = { repeat: 1, beside: 0.5, knot: 0 };
+/** The cost of each metre of the route left out. */
+const DROPPED_COST = 0.25;
 /** The cost of each metre by which a branch lands outside its window, which is walked twice. */
 const OUT_OF_TURN_COST = 10;
 /** The cost of each metre between a junction and a recorded track, where no path is known. */
@@ -96,14 +99,16 @@ function branchOf(patch: Patch, route: Section, { tree, node, place, distM }: Op
 export function findDetour(network: Network, request: DetourRequest): [Branch, Branch] | null {
   const { route, stop, radiusM, toleranceM, mostDroppedM } = request;
   const contactsAt = contactFinder(segmentsNear(route, stop.at, radiusM), toleranceM);
-  const patch = finish(patchAround(network, stop, radiusM, (x, y) => !!contactsAt(x, y)));
+  const around = finish(patchAround(network, stop, radiusM, (x, y) => !!contactsAt(x, y)));
+  const cost = around.cost.map((usual, link) => around.lengthM[link]! + SCENERY_WEIGHT * usual);
+  const patch = { ...around, cost };
   const contacts = new Map<number, Contact[]>();
   for (let node = CENTRE + 1; node < patch.nodeCount; node++) {
     const passes = contactsAt(patch.x[node]!, patch.y[node]!);
     if (passes) contacts.set(node, passes);
   }
 
-  const start = emptyTrail(patch);
+  const start = emptyTrail(patch, DISLIKES);
   const first = cheapest(optionsFrom(patch, start, contacts, request), ({ cost }) => cost);
   if (!first) return null;
   const trail = extend(patch, start, wayTo(patch, first.tree, first.node));

@@ -78,10 +78,10 @@ function* bestCandidates(
     const endsRound = (made - QUICK_ATTEMPTS) % ATTEMPTS_PER_ROUND === 0;
     if (!isSpent && (!endsRound || search.work < LEAST_WORK)) continue;
 
-    const chosen = chooseLoops(search.patch, pool);
+    const chosen = yield* chooseLoops(search.patch, pool);
     if (!isSpent && chosen.filter(({ fitsWell }) => fitsWell).length < MAX_LOOPS) continue;
     for (const loop of chosen) pool.push(...(yield* rework(search, loop)).filter(isNew));
-    return chooseLoops(search.patch, pool);
+    return yield* chooseLoops(search.patch, pool);
   }
 }
 

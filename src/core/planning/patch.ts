@@ -157,6 +157,7 @@ export function* patchAround(
     numbers[node] = junctions.push(node);
     arcCount += degree[node]!;
   }
+  yield;
   const patch = emptyPatch(network, spot, junctions.length + 1, HALVES + arcCount / 2);
   addHalves(patch, flood, numbers);
   yield* inBatches(() => junctions.length, linker(patch, flood, junctions, numbers));

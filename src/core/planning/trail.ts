@@ -2,6 +2,15 @@ import { NONE } from '../graph/network';
 import { CENTRE, type Patch } from './patch';
 import { TURN_COSTS } from './turns';
 
+/** What a walk pays for coming back to where it has been. */
+export interface Dislikes {
+  /** For each metre walked twice, and each metre next to one already walked. */
+  repeat: number;
+  beside: number;
+  /** For each meeting with itself, which is how a walk crosses itself or curls up. */
+  knot: number;
+}
+
 /** A walk from the centre of a patch, with its totals and what it does to the cost of walking on. */
 export interface Trail {
   arcs: number[];
@@ -13,36 +22,41 @@ export interface Trail {
   sweep: number;
   /** The length walked for a second time. */
   repeatedM: number;
+  /** The length walked next to an earlier part. */
+  besideM: number;
   /** By link: whether the trail has used it, and what walking it now costs on top of its own cost. */
   isWalked: Uint8Array;
   linkSurcharge: Float32Array;
   /** By node. */
   isVisited: Uint8Array;
-  /** The cost of meeting the trail again, which is how a walk crosses itself or curls up. */
-  knotCost: number;
+  dislikes: Dislikes;
 }
 
-/** Added for each metre walked twice, and for each metre next to one already walked. */
-const REPEAT_COST = 10;
-const BESIDE_COST = 5;
-
-function chargeBesides(patch: Patch, link: number, linkSurcharge: Float32Array): void {
+/** Charges the links beside this one, and gives the length over which it doubles back beside itself. */
+function chargeBesides(
+  patch: Patch,
+  link: number,
+  linkSurcharge: Float32Array,
+  rate: number,
+): number {
+  let selfM = 0;
   const { parts, partsUpto, linkOf, lengthM } = patch;
   const { besidesUpto, besideEdges, besideM } = patch.network;
   for (let part = partsUpto[link]!, lastPart = partsUpto[link + 1]!; part < lastPart; part++) {
     const edge = parts[part]! >> 1;
     for (let i = besidesUpto[edge]!, end = besidesUpto[edge + 1]!; i < end; i++) {
       const other = linkOf[besideEdges[i]!]!;
-      if (other === NONE) continue;
+      if (other === link) selfM += besideM[i]! / 2;
+      if (other === NONE || other === link) continue;
       const charged = linkSurcharge[other]!;
-      const most = BESIDE_COST * lengthM[other]!;
-      if (charged < most)
-        linkSurcharge[other] = Math.min(most, charged + BESIDE_COST * besideM[i]!);
+      const most = rate * lengthM[other]!;
+      if (charged < most) linkSurcharge[other] = Math.min(most, charged + rate * besideM[i]!);
     }
   }
+  return selfM;
 }
 
-export function emptyTrail({ linkCount, nodeCount }: Patch, knotCost = 0): Trail {
+export function emptyTrail({ linkCount, nodeCount }: Patch, dislikes: Dislikes): Trail {
   return {
     arcs: [],
     tip: CENTRE,
@@ -51,20 +65,22 @@ export function emptyTrail({ linkCount, nodeCount }: Patch, knotCost = 0): Trail
     reliefM: 0,
     sweep: 0,
     repeatedM: 0,
+    besideM: 0,
     isWalked: new Uint8Array(linkCount),
     linkSurcharge: new Float32Array(linkCount),
     isVisited: new Uint8Array(nodeCount),
-    knotCost,
+    dislikes,
   };
 }
 
 /** A new trail that goes on from `trail` along `arcs`. */
 export function extend(patch: Patch, trail: Trail, arcs: readonly number[]): Trail {
   const { tails, headings } = patch;
+  const { repeat, beside, knot } = trail.dislikes;
   const isWalked = new Uint8Array(trail.isWalked);
   const linkSurcharge = new Float32Array(trail.linkSurcharge);
   const isVisited = new Uint8Array(trail.isVisited);
-  let { tip, lengthM, cost, reliefM, sweep, repeatedM } = trail;
+  let { tip, lengthM, cost, reliefM, sweep, repeatedM, besideM } = trail;
   let last = trail.arcs[trail.arcs.length - 1] ?? NONE;
   for (let i = 0; i < arcs.length; i++) {
     const arc = arcs[i]!;
@@ -76,14 +92,17 @@ export function extend(patch: Patch, trail: Trail, arcs: readonly number[]): Tra
     if (last !== NONE) cost += TURN_COSTS[(headings[arc]! - headings[last ^ 1]!) & 255]!;
     reliefM += patch.reliefM[link]!;
     sweep += patch.sweep[arc]!;
+    const selfM = chargeBesides(patch, link, linkSurcharge, beside);
     if (isWalked[link]) repeatedM += metres;
-    else if (isVisited[tip]) cost += trail.knotCost;
+    else {
+      besideM += selfM + linkSurcharge[link]! / beside;
+      cost += selfM * beside + (isVisited[tip] ? knot : 0);
+    }
     isWalked[link] = 1;
-    linkSurcharge[link] = REPEAT_COST * metres;
+    linkSurcharge[link] = repeat * metres;
     isVisited[tip] = 1;
-    chargeBesides(patch, link, linkSurcharge);
     last = arc;
   }
-  const totals = { tip, lengthM, cost, reliefM, sweep, repeatedM };
+  const totals = { tip, lengthM, cost, reliefM, sweep, repeatedM, besideM };
   return { ...trail, ...totals, arcs: trail.arcs.concat(arcs), isWalked, linkSurcharge, isVisited };
 }

@@ -1,3 +1,5 @@
+import { compassPoint } from '../following/progress';
+import { headingTo, metresBetween } from '../geo/measure';
 import type { Loop } from './loop';
 
 interface Trait {
@@ -44,19 +46,35 @@ const TRAITS: Trait[] = [
     noticeable: 0.03,
     describe: (loop) => `Quietest: ${offRoads(loop)}`,
   },
-  { amount: (loop) => -(loop.gainM ?? NaN), noticeable: 4, describe: () => 'Flattest' },
-  { amount: (loop) => loop.gainM ?? NaN, noticeable: 4, describe: () => 'Hilliest' },
+  {
+    amount: (loop) => -(loop.gainM ?? NaN),
+    noticeable: 4,
+    describe: (loop) => `Flattest, ${scenery(loop)}`,
+  },
+  {
+    amount: (loop) => loop.gainM ?? NaN,
+    noticeable: 4,
+    describe: (loop) => `Hilliest, ${scenery(loop)}`,
+  },
 ];
 
-function plainFacts(loop: Loop): string {
-  const steps = loop.stepsM < NO_STEPS_M ? 'no steps' : 'some steps';
-  return `${loop.greenShare >= LEAST_SHARE ? inParks(loop) : offRoads(loop)}, ${steps}`;
+function scenery(loop: Loop): string {
+  return loop.greenShare >= LEAST_SHARE ? inParks(loop) : offRoads(loop);
 }
 
-/** For each loop, one line on what sets it apart from the others, or else its plain facts. */
+function directionOf({ geometry }: Loop): string {
+  const start = geometry[0]!;
+  const farthest = geometry.reduce((far, point) =>
+    metresBetween(start, point) > metresBetween(start, far) ? point : far,
+  );
+  return compassPoint(headingTo(start, farthest));
+}
+
+/** For each loop, one line on what sets it apart from the others, if only its direction. */
 export function distinguish(loops: readonly Loop[]): string[] {
   return loops.map((loop) => {
-    if (loop.repeatedShare >= THERE_AND_BACK) return `There and back, ${plainFacts(loop)}`;
+    if (loop.repeatedShare >= THERE_AND_BACK)
+      return `Out to the ${directionOf(loop)} and back the same way`;
     if (loop.repeatedShare >= MUCH_REPEATED)
       return `${percent(2 * loop.repeatedShare)} of the way is there and back`;
     const others = loops.filter((other) => other !== loop);
@@ -64,9 +82,6 @@ export function distinguish(loops: readonly Loop[]): string[] {
       others.length > 0 &&
       others.every((other) => amount(loop) - amount(other) >= noticeable) &&
       describe(loop) !== null;
-    const line = TRAITS.find(leads)?.describe(loop);
-    if (!line) return plainFacts(loop).replace(/^./, (first) => first.toUpperCase());
-    const hasRoom = !line.includes(':') && loop.greenShare >= LEAST_SHARE;
-    return hasRoom ? `${line}, ${inParks(loop)}` : line;
+    return TRAITS.find(leads)?.describe(loop) ?? `To the ${directionOf(loop)}, ${scenery(loop)}`;
   });
 }

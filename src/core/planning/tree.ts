@@ -44,7 +44,8 @@ function settler(patch: Patch, growth: Growth, tree: Tree): () => boolean {
   const { firstArc, nextArc, tails, headings, x, y } = patch;
   const { cost: linkCost, lengthM: linkM, reliefM: linkReliefM, sweep: arcSweep } = patch;
   const { root, trail, reachM, budgetM, mostCost = Infinity } = growth;
-  const { isWalked, isVisited, linkSurcharge, knotCost } = trail;
+  const { isWalked, isVisited, linkSurcharge } = trail;
+  const knotCost = trail.dislikes.knot;
   const { order, isReached, via, cost, lengthM, reliefM, sweep, repeatedM } = tree;
   const [goalX, goalY] = [x[growth.goal]!, y[growth.goal]!];
   const turnCosts = TURN_COSTS;
@@ -123,7 +124,8 @@ export function* growTree(patch: Patch, growth: Growth): Work<Tree> {
 export function reprice<T extends Tree>(patch: Patch, tree: T, trail: Trail): T {
   const { tails, lengthM } = patch;
   const { order, count, via, cost: plainCost } = tree;
-  const { isWalked, isVisited, linkSurcharge, knotCost } = trail;
+  const { isWalked, isVisited, linkSurcharge } = trail;
+  const knotCost = trail.dislikes.knot;
   const cost = new Float32Array(patch.nodeCount);
   const repeatedM = new Float32Array(patch.nodeCount);
   for (let i = 1; i < count; i++) {

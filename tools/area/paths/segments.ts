@@ -48,51 +48,57 @@ function newVertex({ lat, lon }: LatLon): Vertex {
   return { lat: asStored(lat), lon: asStored(lon), segments: [] };
 }
 
-function verticesOf(way: OsmWay, byNodeId: Map<number, Vertex>): Vertex[] {
-  const line: Vertex[] = [];
-  way.coords.forEach(([lon, lat], i) => {
-    const id = way.nodeIds[i]!;
-    const vertex = byNodeId.get(id) ?? newVertex({ lat, lon });
-    byNodeId.set(id, vertex);
-    const last = line.at(-1);
-    if (last === vertex) return;
-    const parts = last ? Math.ceil(metresBetween(last, vertex) / MAX_SEGMENT_M) : 0;
-    for (let k = 1; k < parts; k++) line.push(newVertex(between(last!, vertex, k / parts)));
-    line.push(vertex);
-  });
-  return line;
-}
+/** Gives a function that cuts a way into segments, joined to those of the ways given before. */
+function wayCutter(): (way: OsmWay, rule: WayRule) => Segment[] {
+  const vertices = new Map<number, Vertex>();
+  const laid = new Set<string>();
+  const vertexOf = ({ nodeIds, coords }: OsmWay, i: number): Vertex => {
+    const [lon, lat] = coords[i]!;
+    if (!vertices.has(nodeIds[i]!)) vertices.set(nodeIds[i]!, newVertex({ lat, lon }));
+    return vertices.get(nodeIds[i]!)!;
+  };
 
-function cutWay(line: Vertex[], rule: WayRule): Segment[] {
-  return line.slice(1).flatMap((to, i) => {
-    const from = line[i]!;
-    // Two ways drawn over the same nodes are one path on the ground.
-    if (from.segments.some((segment) => otherEnd(segment, from) === to)) return [];
-    const toll = rule.toll / (line.length - 1);
-    const segment = {
-      from,
-      to,
-      lengthM: metresBetween(from, to),
-      rule,
-      toll,
-      enclosed: rule.enclosed,
-    };
-    from.segments.push(segment);
-    to.segments.push(segment);
-    return [segment];
-  });
+  return (way, rule) => {
+    const { nodeIds } = way;
+    const segments: Segment[] = [];
+    for (let i = 1; i < nodeIds.length; i++) {
+      const [a, b] = [nodeIds[i - 1]!, nodeIds[i]!];
+      // Two ways drawn over the same nodes are one path on the ground.
+      const key = a < b ? `${a},${b}` : `${b},${a}`;
+      if (a === b || laid.has(key)) continue;
+      laid.add(key);
+
+      const [first, last] = [vertexOf(way, i - 1), vertexOf(way, i)];
+      const parts = Math.max(1, Math.ceil(metresBetween(first, last) / MAX_SEGMENT_M));
+      const toll = rule.toll / (parts * (nodeIds.length - 1));
+      for (let part = 1, from = first; part <= parts; part++) {
+        const to = part === parts ? last : newVertex(between(first, last, part / parts));
+        const segment = {
+          from,
+          to,
+          lengthM: metresBetween(from, to),
+          rule,
+          toll,
+          enclosed: rule.enclosed,
+        };
+        for (const list of [segments, from.segments, to.segments]) list.push(segment);
+        from = to;
+      }
+    }
+    return segments;
+  };
 }
 
 /** Every walkable way as segments that share their vertices, broken at each shut barrier. */
 export function walkableSegments({ ways, nodes }: Extract): Segment[] {
-  const byNodeId = new Map<number, Vertex>();
+  const cut = wayCutter();
   const segments = ways
     .flatMap((way) => {
       const rule = ruleOf(way.tags);
       return rule ? [{ way, rule }] : [];
     })
     .sort((a, b) => a.rule.cost - b.rule.cost)
-    .flatMap(({ way, rule }) => cutWay(verticesOf(way, byNodeId), rule));
+    .flatMap(({ way, rule }) => cut(way, rule));
 
   const near = indexSpans(segments);
   const shut = new Set<Segment>();
