@@ -74,5 +74,6 @@ export function SummaryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: GUTTER, gap: GUTTER },
-  map: { aspectRatio: 1.45, borderRadius: CARD_RADIUS, overflow: 'hidden' },
+  // Only a picture here: a map that could be dragged would keep the page from scrolling.
+  map: { aspectRatio: 1.45, borderRadius: CARD_RADIUS, overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -3,8 +3,10 @@ import type { MapCamera, MapLine } from '@core/map/scene';
 import type { LatLon } from '@core/model';
 import type { LiveWalk } from '@state/recordingView';
 
-/** The route with its walked part greyed, the track over it, and a line back to the route. */
-export function liveLines({ course, progress, stretches }: LiveWalk): MapLine[] {
+type Drawn = Pick<LiveWalk, 'course' | 'progress' | 'stretches' | 'walker'>;
+
+/** The route with its walked part grayed, the track over it, and a line back to the route. */
+export function liveLines({ course, progress, stretches }: Drawn): MapLine[] {
   const lines = stretches.map((points, i): MapLine => ({
     id: `track-${i}`,
     look: 'track',
@@ -24,14 +26,14 @@ export function liveLines({ course, progress, stretches }: LiveWalk): MapLine[] 
 const IN_SIGHT_M = 70;
 
 /** Follows the walker. Away from the route, it takes in the way back as well. */
-export function followingCamera({ walker, progress }: LiveWalk, zoom?: number): MapCamera | null {
+export function followingCamera({ walker, progress }: Drawn, zoom?: number): MapCamera | null {
   const way = progress?.wayBack;
   if (way && way.distanceM > IN_SIGHT_M) return { fit: bboxOf([way.from, way.to]) };
   return walker && { centre: walker.at, zoom };
 }
 
 /** The whole route, the track and the walker. */
-export function overviewCamera({ course, stretches, walker }: LiveWalk): MapCamera | null {
+export function overviewCamera({ course, stretches, walker }: Drawn): MapCamera | null {
   const everything: LatLon[] = [course?.geometry ?? [], ...stretches, walker?.at ?? []].flat();
   return everything.length > 0 ? { fit: bboxOf(everything) } : null;
 }
