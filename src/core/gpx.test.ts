@@ -98,6 +98,7 @@ describe('names', () => {
     ['Heath loop', 'Heath loop.gpx'],
     ['../../walks.db', 'walks.db.gpx'],
     ['50% up: A/B? #2', '50 up A B 2.gpx'],
+    ['Loop [v2] ^', 'Loop v2.gpx'],
     ['...', 'Route.gpx'],
     ['🥾 נתיב', '🥾 נתיב.gpx'],
   ])('make a plain file name: %s', (name, fileName) => expect(named(name).fileName).toBe(fileName));

@@ -11,8 +11,8 @@ export interface GpxFile {
 
 /** XML 1.0 has no way to write these, not even escaped. */
 const UNWRITABLE = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
-/** Reserved by some file system or read as part of a URI, or able to disguise the name. */
-const UNFIT_FOR_FILE = /[\\/:*?"<>|%#\s\u007F-\u009F\u202A-\u202E\u2066-\u2069]+/g;
+/** Reserved by some file system, refused in Android's file URIs, or able to disguise the name. */
+const UNFIT_FOR_FILE = /[\\/:*?"<>|%#[\]^`{}\s\u007F-\u009F\u202A-\u202E\u2066-\u2069]+/g;
 /** Keeps a name of four-byte characters under the 255 bytes that file systems allow. */
 const LONGEST_FILE_NAME = 60;
 
