@@ -79,8 +79,3 @@ export function watch(events: RecordingEvent[], options: Options = {}): Readout[
   record(events, { ...options, after });
   return shown;
 }
-
-export function expectWithin(value: number, truth: number, slack: number): void {
-  expect(value).toBeGreaterThanOrEqual(truth - slack);
-  expect(value).toBeLessThanOrEqual(truth + slack);
-}

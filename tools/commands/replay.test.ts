@@ -4,7 +4,8 @@ import { join } from 'node:path';
 
 import type { Replayed } from '../../src/core/trace/replay';
 import { lineOf } from '../../testing/courses';
-import { at, expectWithin } from '../../testing/recorder';
+import { expectWithin } from '../../testing/expectWithin';
+import { at } from '../../testing/recorder';
 import { standing, traceOf, walking } from '../../testing/traces';
 import { run } from './replay';
 

@@ -1,5 +1,6 @@
 import { ORIGIN } from '@testing/courses';
-import { eventsOf, expectWithin, record, tap } from '@testing/recorder';
+import { expectWithin } from '@testing/expectWithin';
+import { eventsOf, record, tap } from '@testing/recorder';
 import { standing, traceOf, walking } from '@testing/traces';
 
 import { metresBetween } from '../geo/measure';

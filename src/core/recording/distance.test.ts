@@ -1,5 +1,6 @@
 import { ORIGIN } from '@testing/courses';
-import { at, eventsOf, expectWithin, record, tap } from '@testing/recorder';
+import { expectWithin } from '@testing/expectWithin';
+import { at, eventsOf, record, tap } from '@testing/recorder';
 import { RECEIVERS, standing, traceOf, walking, WAYS } from '@testing/traces';
 
 import { distancesAlong } from '../geo/line';

@@ -1,4 +1,5 @@
-import { at, eventsOf, expectWithin, OPEN_GROUND, record, tap, watch } from '@testing/recorder';
+import { expectWithin } from '@testing/expectWithin';
+import { at, eventsOf, OPEN_GROUND, record, tap, watch } from '@testing/recorder';
 import { RECEIVERS, standing, traceOf, walking } from '@testing/traces';
 
 import { metresBetween } from '../geo/measure';

@@ -1,5 +1,6 @@
 import { courseOf, lineOf } from '@testing/courses';
-import { at, eventsOf, expectWithin, record, tap, timeOfAny, watch } from '@testing/recorder';
+import { expectWithin } from '@testing/expectWithin';
+import { at, eventsOf, record, tap, timeOfAny, watch } from '@testing/recorder';
 import { delayed, RECEIVERS, standing, traceOf, walking, WAYS } from '@testing/traces';
 
 import { prepareGuide } from '../following/guide';

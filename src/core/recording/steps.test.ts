@@ -1,4 +1,5 @@
-import { at, eventsOf, expectWithin, OPEN_GROUND, record, tap } from '@testing/recorder';
+import { expectWithin } from '@testing/expectWithin';
+import { at, eventsOf, OPEN_GROUND, record, tap } from '@testing/recorder';
 import { traceOf, walking } from '@testing/traces';
 
 import type { RecordingEvent } from './events';

@@ -1,4 +1,5 @@
-import { at, expectWithin } from '@testing/recorder';
+import { expectWithin } from '@testing/expectWithin';
+import { at } from '@testing/recorder';
 import { delayed, standing, traceOf, walking } from '@testing/traces';
 
 import { replay } from './replay';
