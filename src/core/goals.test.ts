@@ -41,6 +41,14 @@ test('a goal that is nearly met does not read as met', () => {
   ).toMatchObject({ complete: false, done: '59', left: '1' });
 });
 
+test('progress reads as it does in History', () => {
+  const goal = { type: 'distance', target: 5000 };
+  expect(goalProgress(goal, totals({ distance: 1106 }), 'km')).toMatchObject({
+    done: '1.11',
+    left: '3.89',
+  });
+});
+
 test('a goal that is passed shows the whole amount on a full ring', () => {
   expect(goalProgress({ type: 'walks', target: 3 }, totals({ walks: 5 }), 'km')).toEqual({
     fraction: 1,

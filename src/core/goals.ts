@@ -64,15 +64,17 @@ export interface GoalProgress {
   left: string;
 }
 
-/** What is done is rounded down, so the two figures read the same only once the goal is met. */
+/** What is done is rounded as History rounds it, but never up to a target that is not met. */
 export function goalProgress(
   goal: Pick<Goal, 'type' | 'target'>,
   totals: WeekTotals,
   units: Units,
 ): GoalProgress {
   const step = goal.type === 'distance' ? 1 : 100;
-  const done = Math.floor(hundredths(goal.type, totals[goal.type], units) / step) * step;
+  const exact = hundredths(goal.type, totals[goal.type], units);
   const target = Math.round(hundredths(goal.type, goal.target, units));
+  const rounded = Math.round(exact / step) * step;
+  const done = exact < target ? Math.min(rounded, target - step) : rounded;
   return {
     fraction: Math.min(1, done / target),
     complete: done >= target,

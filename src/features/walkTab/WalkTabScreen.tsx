@@ -1,6 +1,6 @@
 import type { Walk } from '@core/model';
 import { isForToday, scheduleStart, whenText } from '@core/schedule';
-import { clockText, distanceIn, spell } from '@core/units';
+import { distanceIn, durationText, spell } from '@core/units';
 import { withDatabase } from '@data/database';
 import { listUnsavedWalks } from '@data/walks';
 import { RouteRow } from '@features/route/RouteRow';
@@ -46,7 +46,7 @@ function UnsavedWalks({ now }: { now: Date }): ReactElement | null {
       key={walk.id}
       icon="content-save-alert-outline"
       title={`Unsaved walk, ${spell(distanceIn(units, walk.distanceM))}`}
-      note={`${whenText(walk.startedAt, now)} · ${clockText(walk.movingTimeS)}`}
+      note={`${whenText(walk.startedAt, now)} · ${durationText(walk.movingTimeS)}`}
       onPress={() => router.push(`/summary/${walk.id}`)}
     />
   );
