@@ -9,7 +9,7 @@ module.exports = {
   projects: [
     {
       displayName: 'pure',
-      testMatch: ['<rootDir>/{src/core,tools,map-page}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src/core,tools,map-page,testing}/**/*.test.ts'],
       modulePathIgnorePatterns: ['<rootDir>/.cache'],
       moduleNameMapper: aliases,
       // Most of the geometry libraries ship only as ES modules.

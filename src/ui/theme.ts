@@ -7,7 +7,8 @@ export const TOUCH = 48;
 /** The margin between content and the screen's edge. */
 export const GUTTER = 16;
 export const CARD_RADIUS = 20;
-export const RAISED = '0 2px 10px rgba(20, 24, 16, 0.22)';
+/** A shadow, and a faint light rim that parts a raised thing from a dark map. */
+export const RAISED = '0 0 0 1px rgba(237, 235, 223, 0.16), 0 2px 10px rgba(20, 24, 16, 0.22)';
 
 function familyOf(variant: string): string {
   if (/^(display|headline|titleLarge)/.test(variant)) return FONT.bold;
