@@ -15,6 +15,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: '1',
     infoPlist: {
       // Audio lets a spoken update sound while the phone is locked.
       UIBackgroundModes: ['location', 'audio'],
@@ -23,6 +24,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: 1,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#1B4D35' },
     permissions: [
