@@ -31,7 +31,7 @@ const WIDTH_DP: Record<LineLook, number> = {
   wayBack: 5,
 };
 
-export interface Stroke {
+interface Stroke {
   color: string;
   width: number;
   /** Null for a dotted line. */

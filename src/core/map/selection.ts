@@ -4,7 +4,7 @@ import { type Pixel, pixelOf, placeAt, type Size, type View } from './view';
 const REACH_DP = 28;
 const LEAST_SIDE_DP = 24;
 
-export interface Frame {
+interface Frame {
   left: number;
   top: number;
   right: number;

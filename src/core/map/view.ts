@@ -42,7 +42,7 @@ export function worldPixel({ lat, lon }: LatLon, zoom: number): Pixel {
   return { x: (lon / 360 + 0.5) * world, y: (0.5 - north / (2 * Math.PI)) * world };
 }
 
-export function worldPlace({ x, y }: Pixel, zoom: number): LatLon {
+function worldPlace({ x, y }: Pixel, zoom: number): LatLon {
   const world = WORLD_DP * 2 ** zoom;
   const north = (0.5 - y / world) * 2 * Math.PI;
   return { lat: (Math.atan(Math.sinh(north)) * 180) / Math.PI, lon: (x / world - 0.5) * 360 };

@@ -18,8 +18,6 @@ import { reliefFeatures } from './relief';
 import { seaFeatures } from './sea';
 import { surfaceFeatures } from './surfaces';
 
-export type { Tile };
-
 /** A ferry or a border can run far beyond an extract. Only cells with a road or path get tiles. */
 function cellsWithWays({ ways }: Extract): Cell[] {
   const cells = new Map<string, Cell>();

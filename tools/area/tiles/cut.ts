@@ -44,7 +44,7 @@ function encode(
     const key = layer === 'land' ? String(id) : layer + json;
     let feature = alike.get(key);
     if (!feature) {
-      feature = { type, tags: JSON.parse(json) as object, geometry: [] };
+      feature = { type, tags: JSON.parse(json) as object, geometry: [] } as CutFeature;
       alike.set(key, feature);
       (layers[layer] ??= { features: [] }).features.push(feature);
     }
