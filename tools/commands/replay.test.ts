@@ -58,6 +58,14 @@ test('--reverse follows the route from its end', () => {
   );
 });
 
+test('says so when hours of silence end the walk before the trace ends', () => {
+  const warn = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const twoDays = fileOf('days.csv', 't,lat,lon\n0,51,1\n9000,51,1\n86400000,51,1\n86409000,51,1');
+  expect(printed([twoDays], {})[0]!.elapsedS).toBe(9);
+  expect(warn.mock.calls).toEqual([[expect.stringMatching(/ends at t = 9000.*left out: 2/)]]);
+  warn.mockRestore();
+});
+
 test('names the file and the cause when it cannot go on', () => {
   expect(() => run([trace], { reverse: true })).toThrow('--reverse needs --route.');
   expect(() => run([join(folder, 'none.csv')], {})).toThrow(/none\.csv: .*no such file/);

@@ -38,7 +38,13 @@ export function run(
   if (reverse && !route) throw new Refusal('--reverse needs --route.');
   const guide = route ? readGuide(route, reverse) : null;
   for (const file of traces) {
-    const { result } = replay(readWith(file, readTrace), { autoPause, guide });
+    const fixes = readWith(file, readTrace);
+    const { result, endT } = replay(fixes, { autoPause, guide });
+    const leftOut = fixes.filter(({ t }) => t > endT).length;
+    if (leftOut > 0)
+      console.error(
+        `${file}: the walk ends at t = ${endT}, before hours of silence. Later fixes left out: ${leftOut}.`,
+      );
     console.log(JSON.stringify(result));
   }
 }

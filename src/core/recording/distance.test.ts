@@ -32,6 +32,16 @@ describe('measuring a walk', () => {
     expect(walks.flatMap(({ pauses }) => pauses)).toEqual([]);
   });
 
+  test('does not blur smooth fixes that a phone rates poorly', () => {
+    const receiver = { ...RECEIVERS.filtered, accuracyM: 25 };
+    const { fixes, truthM } = traceOf({
+      spells: [walking(600)],
+      way: WAYS['small laps'],
+      receiver,
+    });
+    expectWithin(record(eventsOf(fixes)).distanceM, truthM, 0.03 * truthM);
+  });
+
   test('measures a logger that reports every 30 s', () => {
     const { fixes, truthM } = traceOf({ spells: [walking(1800)], everyS: 30 });
     const walk = record(eventsOf(fixes));

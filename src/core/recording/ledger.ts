@@ -14,7 +14,7 @@ export interface Milestone {
   durationS: number;
 }
 
-/** Functions here replace a ledger's fields, and never change what those hold. */
+/** Functions here change a ledger and its climb in place. `copyLedger` keeps the original safe. */
 export interface Ledger {
   /** Time is accounted for up to here. */
   t: number;
@@ -54,6 +54,12 @@ export function beginLedger(t: number, autoPause: boolean): Ledger {
   };
 }
 
+export function copyLedger(ledger: Ledger): Ledger {
+  const copy = { ...ledger };
+  copy.climb = { ...ledger.climb };
+  return copy;
+}
+
 export function isAutoPauseOn({ switches, autoPause }: Ledger): boolean {
   return switches[switches.length - 1]?.on ?? autoPause;
 }
@@ -85,7 +91,7 @@ export function addLeg(
   spend(ledger, leg.t, leg.gait === 'walk' ? 'moving' : 'idle');
   ledger.distanceM += movedM;
 
-  const climb = (ledger.climb = { ...ledger.climb });
+  const { climb } = ledger;
   addFootfall(climb, { t: leg.t, movedM, terrainM: heightAt(at), altitudeM: leg.altitudeM });
   if (ledger.opening) settleHeight(climb);
 

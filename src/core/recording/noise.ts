@@ -7,6 +7,7 @@
  * and a twisty walk is not taken for a noisy one.
  */
 import { apartM, type Sample, secondsBetween, type Timed } from './sample';
+import { BRISK_MPS } from './stillness';
 
 export interface Noise {
   recent: Timed[];
@@ -42,9 +43,9 @@ function neighborBefore(recent: Timed[], later: Timed): Timed | undefined {
   return undefined;
 }
 
-/** One sharp turn or wild fix moves the mean only a little. */
-function drawn(mean: number, miss: number, count: number): number {
-  return mean + (Math.min(miss, 2 * mean + 0.02) - mean) / count;
+/** A miss that a sharp turn could explain moves the mean only a little. */
+function drawn(mean: number, miss: number, turnMiss: number, count: number): number {
+  return mean + ((miss > turnMiss ? miss : Math.min(miss, 2 * mean + 0.02)) - mean) / count;
 }
 
 export function hear(noise: Noise, last: Sample): Noise {
@@ -62,11 +63,12 @@ export function hear(noise: Noise, last: Sample): Noise {
   const sin = Math.sin(heading);
   // The miss holds the errors of all three samples.
   const unit = Math.sqrt(1 + share * share + (1 - share) * (1 - share)) * last.accuracyM;
+  const turnMiss = (BRISK_MPS * secondsBetween(first, last)) / 2 / unit;
   const count = Math.min(noise.count + 1, MEMORY_SAMPLES);
   return {
     recent,
-    along: drawn(noise.along, Math.abs(missX * cos + missY * sin) / unit, count),
-    across: drawn(noise.across, Math.abs(missY * cos - missX * sin) / unit, count),
+    along: drawn(noise.along, Math.abs(missX * cos + missY * sin) / unit, turnMiss, count),
+    across: drawn(noise.across, Math.abs(missY * cos - missX * sin) / unit, turnMiss, count),
     count,
   };
 }

@@ -158,6 +158,7 @@ describe('a manual pause', () => {
     const shown = watch(events).slice(302, 700);
     expect(new Set(shown.map(({ status }) => status))).toEqual(new Set(['paused']));
     expect(shown[397]!.distanceM).toBe(shown[0]!.distanceM);
+    expectWithin(shown[397]!.eleM!, 40, 5);
     expect(metresBetween(shown[397]!.walker!.at, shown[0]!.walker!.at)).toBeGreaterThan(450);
   });
 

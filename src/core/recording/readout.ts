@@ -49,11 +49,16 @@ const STEPPING_MS = 4000;
 const LEAST_CADENCE_S = 30;
 
 /** The figures if the walk ended at `t`. */
-function figuresAt(state: Recording, t: number, { heightAt }: Context): Figures & { endT: number } {
+function figuresAt(
+  state: Recording,
+  t: number,
+  { heightAt }: Context,
+): Figures & { endT: number; eleM: number | null } {
   const { tracker, points } = track(latest(state.timeline), { type: 'finish', t }, heightAt);
-  const { distanceM, movingS, climb } = tracker.ledger;
+  const { distanceM, movingS, climb, closed } = tracker.ledger;
   return {
     endT: tracker.activeT,
+    eleM: closed?.ele ?? null,
     distanceM,
     movingTimeS: Math.round(movingS),
     elapsedS: Math.round((tracker.activeT - state.startT) / 1000),
@@ -64,7 +69,7 @@ function figuresAt(state: Recording, t: number, { heightAt }: Context): Figures 
 
 /** The figures to keep. A walk that is not finished is taken up to its last fix. */
 export function summarize(state: Recording, context: Context): Summary {
-  const figures = figuresAt(state, state.startT, context);
+  const { eleM, ...figures } = figuresAt(state, state.startT, context);
   const steps = stepsOver(state.steps, figures.distanceM);
   const { movingTimeS } = figures;
   const hasCadence = steps !== null && movingTimeS >= LEAST_CADENCE_S;
@@ -110,7 +115,7 @@ export function readout(state: Recording, nowT: number, context: Context): Reado
   // With no fixes, an automatic clock runs on for a moment and then holds until they return.
   const holdT = isAutoPauseOn(tracker.ledger) ? tracker.activeT + PAUSE_AFTER_S * 1000 - 1 : nowT;
   const figures = figuresAt(state, Math.min(nowT, holdT), context);
-  const { distanceM, movingTimeS, gainM, tail } = figures;
+  const { distanceM, movingTimeS, gainM, eleM, tail } = figures;
   const endT = tracker.phase === 'finished' ? figures.endT : Math.max(nowT, figures.endT);
   return {
     status: statusOf(state, tracker, nowT),
@@ -119,7 +124,7 @@ export function readout(state: Recording, nowT: number, context: Context): Reado
     elapsedS: Math.round((endT - state.startT) / 1000),
     gainM,
     tail,
-    eleM: tail[tail.length - 1]?.ele ?? null,
+    eleM,
     steps: stepsSoFar(state.steps),
     cadence: cadenceAt(state.steps, nowT),
     gps: qualityOf(state, nowT),

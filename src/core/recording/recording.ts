@@ -11,7 +11,7 @@ import { splitAnnouncement } from './announcement';
 import type { Command, Fix, HeightAt, RecordingEvent } from './events';
 import { isUsable } from './gate';
 import { addCount, beginSteps, type Steps } from './steps';
-import { insert, isUnbroken, latest, settle, type Timeline } from './timeline';
+import { awaitsFixes, insert, latest, settle, type Timeline } from './timeline';
 import { ABANDONED_AFTER_MS, beginTracker, type Phase } from './tracker';
 
 export { LATENESS_MS } from './timeline';
@@ -176,7 +176,7 @@ function changeUnits(state: Recording, units: Units): void {
 }
 
 /**
- * What is spoken must be what the splits table will say. So where fixes come out of order and some
+ * What is spoken must be what the splits table will say. So where fixes
  * seem to be missing, it waits for them, or for the minute in which they may still come.
  */
 function announceMilestone(state: Recording, effects: Effects): void {
@@ -185,7 +185,7 @@ function announceMilestone(state: Recording, effects: Effects): void {
   const newest = latest(timeline);
   if (!isNew(newest.ledger.milestones[units].count)) return;
 
-  const isSure = !state.disordered || newest.phase === 'finished' || isUnbroken(timeline);
+  const isSure = newest.phase === 'finished' || !awaitsFixes(timeline, state.disordered);
   const { count, durationS } = (isSure ? newest : timeline.settled).ledger.milestones[units];
   if (!isNew(count)) return;
   state.spokenM = count * METRES_PER_UNIT[units];

@@ -33,31 +33,37 @@ const LEAST_VARIANCE_M2 = 0.001;
  */
 const OPEN_SKY_M = 10;
 const MOST_DISCOUNT = 16;
+/**
+ * Discounting rounds corners. That does no harm while watching a stand, but a walk is measured
+ * trusting a poor rating only as far as the jitter bears it out.
+ */
+const RATING_JITTERS = 6;
 const UNKNOWN_POSITION_M2 = 1e6;
 const UNKNOWN_VELOCITY_M2_S2 = 2;
 
 /**
- * One estimate for `from` and then one for each sample. A line that goes on from a settled point is
- * pinned to it; otherwise `from` gives only the time.
+ * One estimate for `from` and then one for each sample. A walker's line is pinned to `from`.
+ * For one who stands, it gives only the time.
  */
 export function smooth(
   from: Estimate,
-  pinned: boolean,
+  walking: boolean,
   samples: readonly Sample[],
   noise: Noise,
   paceMps: number,
 ): Estimate[] {
   const { t, x, y, vx, vy } = from;
-  const pp = pinned ? 0 : UNKNOWN_POSITION_M2;
-  const vv = pinned ? 0 : UNKNOWN_VELOCITY_M2_S2;
+  const pp = walking ? 0 : UNKNOWN_POSITION_M2;
+  const vv = walking ? 0 : UNKNOWN_VELOCITY_M2_S2;
   const agility = AGILITY * Math.max(SLOWEST_SHARE, paceMps / WALKING_MPS) ** 2;
   const line: Filtered[] = [{ t, x, y, vx, vy, pp, pv: 0, vv, agility }];
   for (let i = 0; i < samples.length; i++)
     line.push({ t: samples[i]!.t, x, y, vx, vy, pp, pv: 0, vv, agility });
 
   const jitterShare = jitterM(noise, 1);
-  fit(line, samples, jitterShare);
-  for (let i = pinned ? 1 : 2; i < line.length; i++) {
+  const mostJitters = walking ? RATING_JITTERS : Number.MAX_VALUE;
+  fit(line, samples, jitterShare, mostJitters);
+  for (let i = walking ? 1 : 2; i < line.length; i++) {
     const before = line[i - 1]!;
     const here = line[i]!;
     const turnX = here.vx - before.vx;
@@ -66,11 +72,16 @@ export function smooth(
     const bend = (turnX * turnX + turnY * turnY) / ((agility * (here.t - before.t)) / 1000);
     here.agility = agility * (0.5 + 2.5 * bend * Math.sqrt(bend));
   }
-  fit(line, samples, jitterShare);
+  fit(line, samples, jitterShare, mostJitters);
   return line;
 }
 
-function fit(line: Filtered[], samples: readonly Sample[], jitterShare: number): void {
+function fit(
+  line: Filtered[],
+  samples: readonly Sample[],
+  jitterShare: number,
+  mostJitters: number,
+): void {
   let { t, x, y, vx, vy, pp, pv, vv } = line[0]!;
   for (let i = 0; i < samples.length; i++) {
     const sample = samples[i]!;
@@ -82,7 +93,8 @@ function fit(line: Filtered[], samples: readonly Sample[], jitterShare: number):
     pv += dt * (vv + (agility * dt) / 2);
     vv += agility * dt;
     const jitter = jitterShare * sample.accuracyM;
-    const rating = (sample.accuracyM * sample.accuracyM) / (OPEN_SKY_M * OPEN_SKY_M);
+    const doubtM = Math.min(sample.accuracyM, mostJitters * jitter);
+    const rating = (doubtM * doubtM) / (OPEN_SKY_M * OPEN_SKY_M);
     const discount = Math.min(1 + rating * rating, MOST_DISCOUNT);
     const spread = pp + jitter * jitter * discount + LEAST_VARIANCE_M2;
     const toPosition = pp / spread;

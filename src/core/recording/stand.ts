@@ -67,7 +67,8 @@ export function reviewStand(motion: Motion, before: Stand, legs: Leg[]): void {
 
   // A stir lasts only while it leads further out, which wandering fixes soon stop doing.
   const awayM = apartM(stand, line[line.length - 1]!);
-  const leadsOut = awayM > (stir?.awayM ?? LEAST_STIR_M + doubt.jitterM);
+  const isStriding = !stir && mps > RESUME_ABOVE_MPS + doubt.jitterM;
+  const leadsOut = isStriding || awayM > (stir?.awayM ?? LEAST_STIR_M + doubt.jitterM);
   const isFast = mps > (stir || isLively(last) ? PAUSE_BELOW_MPS : RESUME_ABOVE_MPS);
   if ((leadsOut && isFast && !isQuiet(motion, last)) || receiverPicksUp(motion))
     stand.stir = { t: last.t, awayM };

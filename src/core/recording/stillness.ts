@@ -8,7 +8,7 @@ export const PAUSE_BELOW_MPS = 0.3;
 export const PAUSE_AFTER_S = 10;
 export const RESUME_ABOVE_MPS = 0.6;
 /** A receiver's jump is no stronger a sign of walking than a brisk stride. */
-const BRISK_MPS = 2;
+export const BRISK_MPS = 2;
 const LEAST_LOST_M = 6;
 const DAWDLING_MPS = (PAUSE_BELOW_MPS + RESUME_ABOVE_MPS) / 2;
 

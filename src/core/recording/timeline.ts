@@ -87,9 +87,13 @@ export function unsettledPoints({ entries }: Timeline): TrackPoint[] {
   return points;
 }
 
-/** Whether the unsettled fixes come at an even beat, so that none seems to be still on its way. */
-export function isUnbroken({ entries, settledT }: Timeline): boolean {
+/**
+ * Whether fixes that would change the unsettled track may still be on their way. Once some have
+ * come out of order, any missed beat may be one. Until then only a long silence is suspect.
+ */
+export function awaitsFixes({ entries, settledT }: Timeline, disordered: boolean): boolean {
   const times = entries.flatMap(({ event }) => (event.type === 'fix' ? [event.fix.t] : []));
   const gaps = times.map((t, i) => t - (times[i - 1] ?? settledT));
-  return Math.max(...gaps) < 1.5 * Math.min(...gaps.slice(1));
+  const beat = Math.min(...gaps);
+  return Math.max(...gaps) >= 1.5 * beat + (disordered ? 0 : LATENESS_MS / 2);
 }

@@ -8,6 +8,7 @@ import {
   addLeg,
   beginLedger,
   closeStretch,
+  copyLedger,
   forgetPlace,
   type Ledger,
   openStretch,
@@ -65,7 +66,7 @@ export function beginTracker(startT: number, autoPause: boolean): Tracker {
 export function track(before: Tracker, event: TrackEvent, heightAt: HeightAt): Tracked {
   const points: TrackPoint[] = [];
   if (before.phase === 'finished') return { tracker: before, points };
-  const tracker = { ...before, motion: { ...before.motion }, ledger: { ...before.ledger } };
+  const tracker = { ...before, motion: { ...before.motion }, ledger: copyLedger(before.ledger) };
   const work = { tracker, points, heightAt };
   if (event.type !== 'fix') obey(work, event);
   else if (tracker.phase === 'recording') sift(work, event.fix);

@@ -69,7 +69,7 @@ describe('readTrace', () => {
         expect(error.message).not.toContain('\n');
       }
     });
-    fc.assert(property, { seed: 4, numRuns: Number(process.env.RUNS ?? 600) });
+    fc.assert(property, { seed: 4, numRuns: 600 });
     expect(replayed).toBeGreaterThan(100);
   });
 });

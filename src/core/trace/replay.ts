@@ -69,7 +69,7 @@ function isNewestFirst(fixes: readonly Fix[]): boolean {
 export function replay(
   trace: readonly Fix[],
   { autoPause, guide = null }: ReplayOptions,
-): { result: Replayed; points: TrackPoint[] } {
+): { result: Replayed; points: TrackPoint[]; endT: number } {
   const fixes = isNewestFirst(trace) ? [...trace].reverse() : trace;
   const span = spanOf(fixes);
   const context = { heightAt: () => null, guide };
@@ -96,7 +96,7 @@ export function replay(
   for (const fix of fixes) deliver({ type: 'fix', fix });
   deliver({ type: 'finish', t: span.toT });
 
-  const { distanceM, movingTimeS, elapsedS, gainM, tail } = summarize(state, context);
+  const { distanceM, movingTimeS, elapsedS, gainM, tail, endT } = summarize(state, context);
   points.push(...tail);
   const splits = cutSplits(points, METRES_PER_UNIT.km);
   const result = {
@@ -112,7 +112,7 @@ export function replay(
     spoken,
     ...(guide && { progress, offRoute }),
   };
-  return { result, points };
+  return { result, points, endT };
 }
 
 function tenths(metres: number): number {
