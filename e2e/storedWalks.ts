@@ -27,8 +27,8 @@ async function exchangeFile({ headerBytes, replacement }) {
   throw new Error('The preview has made no database.');
 }
 
-/** Stores each `{ walk, track, sketch? }`, and leaves the app closed. */
-export async function storeWalks(page, records) {
+/** Calls `write` with a database that has `runAsync`, and leaves the app closed. */
+export async function writeStored(page, write) {
   await page.goto('/history');
   await page.getByRole('tab', { name: 'History' }).waitFor();
   await page.goto('/host/index.json');
@@ -38,12 +38,19 @@ export async function storeWalks(page, records) {
   const sqlite = new (await initSqlJs()).Database(Buffer.from(stored, 'base64'));
   const db = { runAsync: async (sql, ...values) => sqlite.run(sql, values.flat()) };
   sqlite.run('BEGIN');
-  for (const { walk, track, sketch = sketchOf(track) } of records) {
-    await insertWalk(db, walk, { sketch });
-    await appendTrack(db, walk.id, 0, track);
-  }
+  await write(db);
   sqlite.run('COMMIT');
   const replacement = Buffer.from(sqlite.export()).toString('base64');
   sqlite.close();
   await page.evaluate(exchangeFile, { headerBytes: HEADER_BYTES, replacement });
+}
+
+/** Stores each `{ walk, track, sketch? }`. */
+export function storeWalks(page, records) {
+  return writeStored(page, async (db) => {
+    for (const { walk, track, sketch = sketchOf(track) } of records) {
+      await insertWalk(db, walk, { sketch });
+      await appendTrack(db, walk.id, 0, track);
+    }
+  });
 }
