@@ -37,8 +37,11 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
 /** The task is taken for stale after this long, and for silent after this many fixes missed. */
 const STALE_MS = 10_000;
 const SILENT_AFTER_FIXES = 20;
-/** The watch stands in once it is this many fixes ahead of the task. */
-const STAND_IN_AFTER_FIXES = 3;
+/**
+ * The watch stands in once it is this many fixes ahead of the task. On unlocking, that lets jobs
+ * held up for minutes arrive first: behind newer fixes they would be too late to count.
+ */
+const STAND_IN_AFTER_FIXES = 8;
 
 const inTurn = pLimit(1);
 let handler: FixHandler | undefined;

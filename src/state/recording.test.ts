@@ -71,6 +71,18 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     expect(anonymous(walk)).toEqual({ ...orderly, state: 'saved' });
   });
 
+  test('minutes of fixes that the system lets go just after unlocking still count', async () => {
+    const fixes = stroll(305);
+    const orderly = await orderlyWalk(os, fixes);
+    const phone = await phoneOnAWalk(os, START_T);
+    await phone.lock();
+    await phone.walk(fixes.slice(0, -5), { held: true });
+    await phone.unlock();
+    await phone.walk(fixes.slice(-5), { held: true });
+    await phone.gps.deliver();
+    expect(anonymous(await finished(phone))).toEqual(orderly);
+  });
+
   test('a task that starts and never delivers is shown, and the watch records meanwhile', async () => {
     const fixes = stroll(110);
     const phone = await phoneOnAWalk(os, START_T, { prepare: ({ gps }) => (gps.silent = true) });

@@ -45,7 +45,7 @@ export function Guidance(props: { course: Course; progress: RouteProgress }): Re
             key={phase}
             role={phase === 'offRoute' || phase === 'arrived' ? 'alert' : undefined}
             testID={headline ? undefined : 'live-remaining'}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.1}
             style={[styles.headline, { color }]}
           >
             {headline ?? remaining}

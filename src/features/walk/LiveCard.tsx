@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
@@ -19,12 +19,13 @@ const RESUME = { label: 'Resume', icon: 'play', act: resumeWalk };
 /** Everything that a walker glances at, with the two controls under their thumb. */
 export function LiveCard({ live }: { live: LiveWalk }): ReactElement {
   const { green, onGreen } = usePalette();
+  const [folded, setFolded] = useState(false);
   const { label, icon, act } = live.status === 'paused' ? RESUME : PAUSE;
   return (
     <FloatingCard style={styles.card}>
-      <StatusStrip live={live} />
+      <StatusStrip live={live} folded={folded} onFold={setFolded} />
       <View style={styles.body}>
-        <LiveTiles live={live} />
+        <LiveTiles live={live} folded={folded} />
         <View style={styles.controls}>
           <TouchableRipple
             borderless

@@ -61,7 +61,7 @@ function Tile({ label, amount, size, climb }: TileProps): ReactElement {
 }
 
 /** The figures, as large as the card's width allows. Steps show only once some are counted. */
-export function LiveTiles({ live }: { live: LiveWalk }): ReactElement {
+export function LiveTiles({ live, folded }: { live: LiveWalk; folded: boolean }): ReactElement {
   const { distanceM, movingTimeS, eleM, gainM, steps, cadence } = live;
   const units = useSettings((settings) => settings.units);
   const { rule, softInk } = usePalette();
@@ -82,16 +82,18 @@ export function LiveTiles({ live }: { live: LiveWalk }): ReactElement {
           amount={{ value: clockText(movingTimeS), unit: '' }}
         />
       </View>
-      <View style={styles.row}>
-        <Tile label="Pace" size={second} amount={paceIn(units, movingTimeS, distanceM)} />
-        <Tile
-          label="Elevation"
-          size={second}
-          amount={eleM === null ? { value: '–', unit: '' } : heightIn(units, eleM)}
-          climb={spell(heightIn(units, gainM))}
-        />
-      </View>
-      {steps !== null && (
+      {!folded && (
+        <View style={styles.row}>
+          <Tile label="Pace" size={second} amount={paceIn(units, movingTimeS, distanceM)} />
+          <Tile
+            label="Elevation"
+            size={second}
+            amount={eleM === null ? { value: '–', unit: '' } : heightIn(units, eleM)}
+            climb={spell(heightIn(units, gainM))}
+          />
+        </View>
+      )}
+      {!folded && steps !== null && (
         <View style={[styles.row, styles.steps, { borderColor: rule }]}>
           <Text testID="live-steps" style={[styles.tile, styles.count]}>
             {steps.toLocaleString()}

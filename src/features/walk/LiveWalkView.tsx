@@ -49,9 +49,10 @@ export function LiveWalkView({ live }: { live: LiveWalk }): ReactElement {
     : framing.camera;
   // A zoom chosen by hand is kept on recentering. A second tap gives the usual one back.
   const isMovedByHand = !framing.following && framing.camera === null;
+  const isOverview = !framing.following && framing.camera !== null;
   const top = insets.top + MARGIN + covered.top;
   const bottom = insets.bottom + MARGIN + covered.bottom;
-  // On a small phone the buttons lie down, to keep clear of the figures.
+  // With little map to spare, only two buttons show, side by side and clear of the walker.
   const isCramped = height - top - bottom < RAIL_HEIGHT + 5 * GAP;
   const frame = { paddingTop: insets.top + MARGIN, paddingBottom: insets.bottom + MARGIN };
 
@@ -66,7 +67,7 @@ export function LiveWalkView({ live }: { live: LiveWalk }): ReactElement {
         markers={markers}
         walker={live.walker}
         camera={camera}
-        padding={{ top, bottom }}
+        padding={{ top, bottom, right: isOverview ? TOUCH : 0 }}
         onUserMove={() => setFraming({ following: false, camera: null })}
       />
       <View style={[styles.overlay, frame]}>
@@ -85,11 +86,13 @@ export function LiveWalkView({ live }: { live: LiveWalk }): ReactElement {
               label="Walk settings"
               onPress={() => setShowsOptions(true)}
             />
-            <RoundButton
-              icon="fit-to-screen-outline"
-              label={course ? 'Show the whole route' : 'Show the whole walk'}
-              onPress={() => setFraming({ following: false, camera: overviewCamera(live) })}
-            />
+            {!isCramped && (
+              <RoundButton
+                icon="fit-to-screen-outline"
+                label={course ? 'Show the whole route' : 'Show the whole walk'}
+                onPress={() => setFraming({ following: false, camera: overviewCamera(live) })}
+              />
+            )}
             <RoundButton
               icon={framing.following ? 'crosshairs-gps' : 'crosshairs'}
               label="Recenter"

@@ -1,27 +1,43 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
 import type { LiveWalk } from '@state/recordingView';
 import { FONT } from '@ui/fonts';
-import { CARD_RADIUS, GUTTER, usePalette } from '@ui/theme';
+import { CARD_RADIUS, GUTTER, TOUCH, usePalette } from '@ui/theme';
 
 import { STATUS_LOOKS, statusNote } from './statusWords';
 
 const LIT_BARS = { none: 0, poor: 1, fair: 2, good: 3 };
 
+interface StatusStripProps {
+  live: LiveWalk;
+  folded: boolean;
+  onFold: (folded: boolean) => void;
+}
+
 /** The band along the top of the figures: what the recorder is doing, and how well it can see. */
-export function StatusStrip({ live }: { live: LiveWalk }): ReactElement {
+export function StatusStrip({ live, folded, onFold }: StatusStripProps): ReactElement {
   const palette = usePalette();
   const { title, icon, ground, ink } = STATUS_LOOKS[live.status];
   const color = palette[ink];
   return (
     <View style={[styles.strip, { backgroundColor: palette[ground] }]}>
       <Icon source={icon} size={20} color={color} />
-      <Text testID="live-status" aria-live="polite" style={[styles.title, { color }]}>
+      <Text
+        testID="live-status"
+        maxFontSizeMultiplier={1.2}
+        aria-live="polite"
+        style={[styles.title, { color }]}
+      >
         {title}
       </Text>
-      <Text testID="live-gps" variant="labelLarge" style={[styles.note, { color }]}>
+      <Text
+        testID="live-gps"
+        maxFontSizeMultiplier={1.1}
+        variant="labelLarge"
+        style={[styles.note, { color }]}
+      >
         {statusNote(live)}
       </Text>
       <View aria-hidden style={styles.bars}>
@@ -36,6 +52,19 @@ export function StatusStrip({ live }: { live: LiveWalk }): ReactElement {
           />
         ))}
       </View>
+      <TouchableRipple
+        borderless
+        role="button"
+        aria-label={folded ? 'Show all figures' : 'Show more map'}
+        onPress={() => onFold(!folded)}
+        style={styles.fold}
+      >
+        <Icon
+          source={folded ? 'unfold-more-horizontal' : 'unfold-less-horizontal'}
+          size={22}
+          color={color}
+        />
+      </TouchableRipple>
     </View>
   );
 }
@@ -45,8 +74,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 8,
+    paddingLeft: GUTTER,
     borderTopLeftRadius: CARD_RADIUS,
     borderTopRightRadius: CARD_RADIUS,
   },
@@ -54,5 +82,15 @@ const styles = StyleSheet.create({
   note: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
   bar: { width: 4, borderRadius: 1 },
+  // A full-size target, of which the band shows the middle.
+  fold: {
+    width: TOUCH,
+    height: TOUCH,
+    marginVertical: -4,
+    marginLeft: -6,
+    borderRadius: TOUCH / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   unlit: { opacity: 0.25 },
 });

@@ -39,5 +39,5 @@ export function WalkFigures({ walk }: { walk: Walk }): ReactElement {
 const styles = StyleSheet.create({
   figures: { gap: 12 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
-  cell: { minWidth: '33.3%', paddingRight: 8 },
+  cell: { minWidth: '33.3%', paddingRight: 14 },
 });

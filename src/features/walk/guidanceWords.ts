@@ -29,7 +29,7 @@ export function guidanceWords(
   if (phase === 'offRoute') return say('Off route', `The route is ${way}`);
   if (phase === 'skipping') return say('Skipped stretch', `The route goes on ${way}`);
   if (phase === 'approaching')
-    return way ? say('Head to the route', `It is ${way}`) : say(null, course.name);
+    return way ? say('Join the route', `It is ${way}`) : say(null, course.name);
   if (nextStop) return say(null, `${near(nextStop.distanceM)} to ${nextStop.label}`);
   const leftS = course.estDurationS * (remainingM / course.lengthM);
   return say(null, leftS < 60 ? 'Almost there' : `About ${durationText(leftS)}`);

@@ -69,6 +69,8 @@ describe('the figures', () => {
     await screen.rerender(<LiveCard live={{ ...LIVE, steps: 840 }} />);
     expect(screen.getByTestId('live-steps')).toHaveTextContent('840 steps');
     expect(screen.getByTestId('live-cadence')).toHaveTextContent('– steps/min');
+    await press('Show more map');
+    expect(screen.getAllByLabelText(/: /)).toHaveLength(2);
   });
 
   test.each([
@@ -137,9 +139,11 @@ describe('starting', () => {
 });
 
 test('warnings give way to graver ones, and "while using" can be put away for one walk', async () => {
-  const whileUsing = /may stop when the screen is locked/;
+  const whileUsing = 'Recording may stop when the screen is locked';
   useRecording.setState({ access: 'whileUsing' });
   await show(<LiveWarning live={LIVE} />);
+  await press(whileUsing);
+  expect(screen.getByText(/allowed only while you use the app/)).toBeTruthy();
   await press('Open settings');
   expect(openLocationSettings).toHaveBeenCalledWith('whileUsing');
   await press('Dismiss');
@@ -148,8 +152,10 @@ test('warnings give way to graver ones, and "while using" can be put away for on
   expect(screen.getByText(whileUsing)).toBeTruthy();
 
   await screen.rerender(<LiveWarning live={{ ...LIVE, backgroundSilent: true }} />);
-  expect(screen.getByText('Keep this screen open')).toBeTruthy();
+  expect(screen.getByText(/Keep this screen open/)).toBeTruthy();
   await act(() => useRecording.setState({ storageProblem: 'The phone’s storage is full.' }));
+  expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
+  await press('This walk is not being stored');
   expect(screen.getByText(/storage is full/)).toBeTruthy();
 });
 
@@ -178,7 +184,7 @@ test.each([
   [{ phase: 'approaching' }, null, 'Test course', '1.30 km to go'],
   [
     { phase: 'approaching', wayBack: { distanceM: 2400, headingDeg: 40 } },
-    'Head to the route',
+    'Join the route',
     'It is 2.4 km northeast',
     '1.30 km to go',
   ],

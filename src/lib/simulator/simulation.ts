@@ -1,6 +1,6 @@
 // The browser preview's simulated walker. Only `.web` files may import this folder.
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import { distancesAlong } from '@core/geo/line';
 import type { LatLon } from '@core/model';
@@ -24,11 +24,10 @@ const TICK_MS = 200;
 /** After a longer sleep, the walker stood still unseen. */
 const LONGEST_CATCH_UP_MS = 120_000;
 
-/** Kept in the tab's session storage, so that a walk goes on after a reload. */
+/** Kept in the browser's storage, so that a walk goes on after a reload. */
 export const useSimulation = create<{ run: Run | null }>()(
   persist((): { run: Run | null } => ({ run: null }), {
     name: 'simulated-walker',
-    storage: createJSONStorage(() => sessionStorage),
   }),
 );
 
