@@ -87,6 +87,19 @@ describe('a route from a track', () => {
     expect(estDurationS).toBeCloseTo(1000 + 6 * gainM!, 0);
   });
 
+  it('finds no climb in heights that only wandered, yet keeps a real descent', () => {
+    const wander = (m: number) => 5 * Math.sin(m / 60);
+    const withNoClimb = (heightAt: (m: number) => number) =>
+      courseFromTrack(
+        trackOf([lineOf(0, 0, 3000, 0)], {}, heightAt).map((point) => ({ ...point, gainM: 0 })),
+        'Walk',
+      );
+    expect(withNoClimb((m) => 40 + wander(m)).gainM).toBeLessThanOrEqual(2);
+    const downhill = withNoClimb((m) => 200 - m / 30 + wander(m));
+    expect(downhill.gainM).toBeLessThanOrEqual(2);
+    expect(Math.abs(reverseCourse(downhill).gainM! - 100)).toBeLessThan(10);
+  });
+
   it('has no profile or climb when the track has no heights', () => {
     const course = courseFromTrack(trackOf([lineOf(0, 0, 300, 0)]), 'Walk');
     expect(course).toMatchObject({ elevationProfile: null, gainM: null });
