@@ -1,24 +1,21 @@
+import { GlyphButton } from '@ui/GlyphButton';
 import { TOUCH, usePalette } from '@ui/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Text, TouchableRipple } from 'react-native-paper';
+import { Text, TouchableRipple } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { type ReplayClock, SPEEDS } from './replayClock';
 import { Scrubber } from './Scrubber';
 
 function PlayButton({ clock }: { clock: ReplayClock }): ReactElement {
-  const palette = usePalette();
   const playing = useStore(clock.store, (state) => state.playing);
   return (
-    <IconButton
+    <GlyphButton
+      tonal
       icon={playing ? 'pause' : 'play'}
-      accessibilityLabel={playing ? 'Pause replay' : 'Play replay'}
+      label={playing ? 'Pause replay' : 'Play replay'}
       onPress={playing ? clock.pause : clock.play}
-      size={28}
-      iconColor={palette.onGreenWash}
-      containerColor={palette.greenWash}
-      style={styles.round}
     />
   );
 }
@@ -34,7 +31,7 @@ function SpeedButton({ clock: { store } }: { clock: ReplayClock }): ReactElement
       aria-label={`Replay speed ${speed}x`}
       accessibilityHint={`Changes to ${next}x`}
       onPress={() => store.setState({ speed: next })}
-      style={[styles.round, styles.speed, { borderColor: palette.outline }]}
+      style={[styles.speed, { borderColor: palette.outline }]}
     >
       <Text variant="labelLarge" maxFontSizeMultiplier={1.3}>{`${speed}x`}</Text>
     </TouchableRipple>
@@ -53,6 +50,12 @@ export function ReplayControls({ clock }: { clock: ReplayClock }): ReactElement 
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  round: { width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, margin: 0 },
-  speed: { alignItems: 'center', justifyContent: 'center', borderWidth: 1 },
+  speed: {
+    width: TOUCH,
+    height: TOUCH,
+    borderRadius: TOUCH / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+  },
 });
