@@ -51,8 +51,8 @@ const LEG_EXTENT_SHARE = 0.6;
 const CLOSING_EXTENT_SHARE = 1.8;
 const MAX_LEGS = 14;
 /** Reworking keeps this share of a loop, and looks no farther than this share of its cost. */
-const REWORK_KEPT_SHARE = 0.5;
-const REWORK_COST_SHARE = 0.27;
+const REWORK_KEPT_SHARE = 0.55;
+const REWORK_COST_SHARE = 0.22;
 /** What each crossing or curl adds to a loop's score. */
 const KNOT_SCORE = 0.15;
 const LOOP_DISLIKES = { repeat: 10, beside: 5 };
@@ -82,11 +82,6 @@ export function* beginSearch(patch: Patch, aim: Aim): Work<Search> {
     tried: new Set(['']),
     work: tree.count,
   };
-}
-
-/** The loops that go out by one cheapest way and come back by another. */
-export function directLoops({ patch, aim, start, home }: Search): Work<Candidate[]> {
-  return closeLoops(patch, aim, { trail: start, onward: home, home }, CLOSINGS.thorough);
 }
 
 function* grow(search: Search, growth: Omit<Growth, 'budgetM'>): Work<Tree> {
@@ -149,6 +144,10 @@ function* closeFrom(
 
 /** Lays a trail out through one anchor after another, and closes loops from its tip. */
 export function* attempt(search: Search, number: number): Work<Candidate[]> {
+  const { patch, aim, start, home } = search;
+  // Where junctions are too few for anchors, a loop is one cheapest way out and another back.
+  if (number === QUICK_ATTEMPTS)
+    return yield* closeLoops(patch, aim, { trail: start, onward: home, home }, CLOSINGS.thorough);
   const trail = yield* layTrail(search, outingOf(number), number & 2 ? 1 : -1);
   yield;
   return yield* closeFrom(search, trail, number < QUICK_ATTEMPTS ? 'quick' : 'thorough');

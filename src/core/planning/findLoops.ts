@@ -2,7 +2,7 @@ import type { Network } from '../graph/network';
 import { type Spot, startingSpot } from '../graph/snap';
 import type { LatLon, RouteShape, Target } from '../model';
 import { Refusal } from '../refusal';
-import { attempt, beginSearch, directLoops, QUICK_ATTEMPTS, rework, type Search } from './attempts';
+import { attempt, beginSearch, QUICK_ATTEMPTS, rework, type Search } from './attempts';
 import { chooseLoops, isUnlike, MAX_LOOPS } from './choose';
 import type { Candidate } from './closings';
 import { linksUnder, type Loop, loopAlong } from './loop';
@@ -68,7 +68,7 @@ function* bestCandidates(
   isNew: (loop: Candidate) => boolean,
   status: Status,
 ): Work<Candidate[]> {
-  const pool = (yield* directLoops(search)).filter(isNew);
+  const pool: Candidate[] = [];
   const maxWork = MAX_WORK + MAX_WORK_PER_METRE * search.aim.lengthM;
   for (let made = 1; ; made++) {
     pool.push(...(yield* attempt(search, made - 1)).filter(isNew));

@@ -1,5 +1,5 @@
-import { distancesAlong, locate } from '../geo/line';
-import { between, METRES_PER_DEGREE, metresPerDegreeEast } from '../geo/measure';
+import { distancesAlong } from '../geo/line';
+import { between, METRES_PER_DEGREE, metresBetween, metresPerDegreeEast } from '../geo/measure';
 import { shareNearest } from '../geo/segment';
 import type { PathPoint } from '../graph/points';
 import type { LatLon, ProfilePoint, RouteShape } from '../model';
@@ -32,7 +32,7 @@ export function shapeOfSection(section: Section): RouteShape {
   return shapeOf(section.line, section.skips, section.distances[endOf(section)]!, section.profile);
 }
 
-export function pointAt({ line }: Section, place: number): LatLon {
+export function pointAt({ line }: Line, place: number): LatLon {
   const i = Math.floor(place);
   return i === place ? line[i]! : between(line[i]!, line[i + 1]!, place - i);
 }
@@ -43,12 +43,12 @@ export function distanceAt({ distances }: Section, place: number): number {
 }
 
 export function heightAt({ profile }: Section, distM: number): number | null {
-  if (!profile || profile.length < 2) return null;
-  const { index, share } = locate(
-    profile.map((point) => point.distM),
-    distM,
-  );
-  return profile[index]!.eleM * (1 - share) + profile[index + 1]!.eleM * share;
+  if (!profile || profile.length === 0) return null;
+  let next = 0;
+  while (next < profile.length - 1 && profile[next]!.distM < distM) next++;
+  const [from, to] = [profile[Math.max(0, next - 1)]!, profile[next]!];
+  const share = Math.min(1, (distM - from.distM) / (to.distM - from.distM || 1));
+  return from.eleM + (to.eleM - from.eleM) * share;
 }
 
 export function flip(section: Section): Section {
@@ -69,18 +69,15 @@ export function slice(section: Section, from: number, to: number): Section {
   const { line, distances, skips, profile } = section;
   const [first, last] = [Math.floor(from), Math.ceil(to)];
   const [fromM, toM] = [distanceAt(section, from), distanceAt(section, to)];
-  const inner = (profile ?? []).filter(({ distM }) => distM > fromM && distM < toM);
-  const endAt = (distM: number) => ({ distM, eleM: heightAt(section, distM) ?? 0 });
+  const heights = [{ distM: 0, eleM: heightAt(section, fromM) ?? 0 }];
+  for (const { distM, eleM } of profile ?? [])
+    if (distM > fromM && distM < toM) heights.push({ distM: distM - fromM, eleM });
+  heights.push({ distM: toM - fromM, eleM: heightAt(section, toM) ?? 0 });
   return {
-    line: [pointAt(section, from), ...line.slice(first + 1, last), pointAt(section, to)],
-    distances: [fromM, ...distances.slice(first + 1, last), toM].map((distM) => distM - fromM),
+    line: [pointAt(section, from)].concat(line.slice(first + 1, last), pointAt(section, to)),
+    distances: [fromM].concat(distances.slice(first + 1, last), toM).map((distM) => distM - fromM),
     skips: skips.filter((i) => i >= first && i < last).map((i) => i - first),
-    profile:
-      profile &&
-      [endAt(fromM), ...inner, endAt(toM)].map(({ distM, eleM }) => ({
-        distM: distM - fromM,
-        eleM,
-      })),
+    profile: profile && heights,
   };
 }
 
@@ -115,27 +112,41 @@ export interface FlatSegment {
   dy: number;
 }
 
-/** The walked segments from `from` on that come within `reachM` of the origin, roughly. */
-export function segmentsNear(
-  { line, skips }: Pick<Section, 'line' | 'skips'>,
+type Line = Pick<Section, 'line' | 'skips'>;
+
+/** Visits each walked segment, from place `from` on, that comes about as near the origin as `visit` last asked. */
+function visitSegments(
+  { line, skips }: Line,
   origin: LatLon,
-  reachM: number,
-  from = 0,
-): FlatSegment[] {
+  from: number,
+  firstReachM: number,
+  visit: (segment: FlatSegment) => number,
+): void {
   const { lat, lon } = origin;
   const eastM = metresPerDegreeEast(lat);
   const northM = METRES_PER_DEGREE;
-  const segments: FlatSegment[] = [];
-  for (let index = Math.floor(from); index < line.length - 1; index++) {
-    const a = line[index]!;
-    const b = line[index + 1]!;
-    const x = (a.lon - lon) * eastM;
-    const y = (a.lat - lat) * northM;
-    const dx = (b.lon - a.lon) * eastM;
-    const dy = (b.lat - a.lat) * northM;
-    if (x * x + y * y > 2 * (reachM * reachM + dx * dx + dy * dy)) continue;
-    if (skips.length === 0 || !skips.includes(index)) segments.push({ index, x, y, dx, dy });
+  let reachM = firstReachM;
+  let index = Math.floor(from);
+  let x = (line[index]!.lon - lon) * eastM;
+  let y = (line[index]!.lat - lat) * northM;
+  for (const last = line.length - 1; index < last; index++) {
+    const next = line[index + 1]!;
+    const dx = (next.lon - lon) * eastM - x;
+    const dy = (next.lat - lat) * northM - y;
+    const isNear = x * x + y * y <= 2 * (reachM * reachM + dx * dx + dy * dy);
+    if (isNear && !skips.includes(index)) reachM = visit({ index, x, y, dx, dy });
+    x += dx;
+    y += dy;
   }
+}
+
+/** The walked segments that come within `reachM` of the origin, and a few more. */
+export function segmentsNear(route: Line, origin: LatLon, reachM: number): FlatSegment[] {
+  const segments: FlatSegment[] = [];
+  visitSegments(route, origin, 0, reachM, (segment) => {
+    segments.push(segment);
+    return reachM;
+  });
   return segments;
 }
 
@@ -144,20 +155,19 @@ const TIE_M = 0.01;
 
 /** The place at or after `from` that is nearest to a point. */
 export function nearestPlace(
-  section: Pick<Section, 'line' | 'skips'>,
+  route: Line,
   point: LatLon,
   from = 0,
 ): { place: number; gapM: number } {
-  let place = from;
-  let gapM = Infinity;
-  for (const { index, x, y, dx, dy } of segmentsNear(section, point, Infinity, from)) {
+  const nearest = { place: from, gapM: metresBetween(pointAt(route, from), point) };
+  visitSegments(route, point, from, nearest.gapM, ({ index, x, y, dx, dy }) => {
     const share = Math.max(shareNearest(x, y, dx, dy), from - index);
-    const east = x + share * dx;
-    const north = y + share * dy;
-    const metres = Math.sqrt(east * east + north * north);
-    if (metres > gapM - TIE_M) continue;
-    place = index + share;
-    gapM = metres;
-  }
-  return { place, gapM };
+    const gapM = Math.hypot(x + share * dx, y + share * dy);
+    if (gapM < nearest.gapM - TIE_M) {
+      nearest.place = index + share;
+      nearest.gapM = gapM;
+    }
+    return nearest.gapM;
+  });
+  return nearest;
 }

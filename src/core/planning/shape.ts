@@ -9,7 +9,10 @@ const MOST_MISSING = 0.1;
 
 export function profileAlong(line: PathPoint[], distances: number[]): ProfilePoint[] | null {
   const samples: ProfilePoint[] = [];
-  line.forEach(({ eleM }, i) => eleM !== null && samples.push({ distM: distances[i]!, eleM }));
+  for (let i = 0; i < line.length; i++) {
+    const { eleM } = line[i]!;
+    if (eleM !== null) samples.push({ distM: distances[i]!, eleM });
+  }
   if (samples.length === 0 || samples.length < (1 - MOST_MISSING) * line.length) return null;
   const lengthM = distances[distances.length - 1]!;
   samples.unshift({ distM: 0, eleM: samples[0]!.eleM });

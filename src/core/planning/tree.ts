@@ -37,7 +37,7 @@ export interface Growth {
 }
 
 /** The way on to the goal is taken to be at best this straight. */
-const STRAIGHTNESS = 0.78;
+const STRAIGHTNESS = 0.72;
 
 /** Dijkstra's search, as a function that settles one batch of nodes and says if more remain. */
 function settler(patch: Patch, growth: Growth, tree: Tree): () => boolean {
@@ -83,12 +83,13 @@ function settler(patch: Patch, growth: Growth, tree: Tree): () => boolean {
         if (spareM < 0 || east * east + north * north > spareM * spareM) continue;
       }
       const back = arrival === NONE ? NONE : arrival ^ 1;
+      const behind = back === NONE ? 0 : headings[back]!;
       for (let arc = firstArc[node]!; arc !== NONE; arc = nextArc[arc]!) {
         if (arc === back) continue;
         const head = tails[arc ^ 1]!;
         if (isReached[head]) continue;
         let total = soFar + linkCost[arc >> 1]! + linkSurcharge[arc >> 1]!;
-        if (back !== NONE) total += turnCosts[(headings[arc]! - headings[back]!) & 255]!;
+        if (back !== NONE) total += turnCosts[(headings[arc]! - behind) & 255]!;
         const known = cost[head]!;
         if (known !== 0 && total >= known) continue;
         cost[head] = total;
