@@ -43,13 +43,24 @@ function grantOf(purchase: EitherPurchase): Entitlement | null {
   return isUnlimited(grant, now) ? grant : null;
 }
 
-async function connect(): Promise<void> {
-  if (!(await initConnection())) throw new Error('The store is not available on this phone.');
+let connection: Promise<boolean> | undefined;
+
+/**
+ * Connects once, and again only after a failure. The app checks the store as the payment sheet
+ * closes, and a new connection then could cut off the purchase.
+ */
+async function connected<T>(call: () => Promise<T>): Promise<T> {
+  try {
+    if (!(await (connection ??= initConnection()))) throw new Error('This phone has no store.');
+    return await call();
+  } catch (error) {
+    connection = undefined;
+    throw error;
+  }
 }
 
 async function fetchPlan(): Promise<Offer & { offerToken?: string }> {
-  await connect();
-  const products = await fetchProducts({ skus: [sku], type: 'subs' });
+  const products = await connected(() => fetchProducts({ skus: [sku], type: 'subs' }));
   const product = products?.[0] as ProductSubscription | undefined;
   if (product?.platform === 'ios') return { price: product.displayPrice };
   // Google Play sells base plans and offers on them. The base plan has a single pricing phase.
@@ -74,9 +85,10 @@ export function openBilling(keep: KeepEntitlement): Billing {
   }
 
   async function getEntitlement(): Promise<Entitlement> {
-    await connect();
     const receivedBefore = grantsReceived;
-    const owned = (await getAvailablePurchases()).filter(({ productId }) => productId === sku);
+    const owned = (await connected(getAvailablePurchases)).filter(
+      ({ productId }) => productId === sku,
+    );
     // An answer from before a purchase that has just arrived would take the purchase away.
     if (grantsReceived !== receivedBefore) return getEntitlement();
     const entitlement = owned.map(grantOf).find(Boolean) ?? {
@@ -113,6 +125,7 @@ export function openBilling(keep: KeepEntitlement): Billing {
   purchaseUpdatedListener((purchase) => {
     if (purchase.productId !== sku) return;
     const outcome = receive(purchase);
+    // Often no screen is waiting for it, and the next check of the store makes up for a failure.
     outcome.catch(() => {});
     if (grantOf(purchase) || purchase.purchaseState === 'pending') settle(outcome);
   });
@@ -136,9 +149,8 @@ export function openBilling(keep: KeepEntitlement): Billing {
   }
 
   async function restore(): Promise<Entitlement | 'cancelled'> {
-    await connect();
     try {
-      await restorePurchases();
+      await connected(restorePurchases);
     } catch (error) {
       if (codeOf(error) === ErrorCode.UserCancelled) return 'cancelled';
       throw error;

@@ -143,6 +143,15 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(await app.saveWalk('sixth')).toBe('saved');
   });
 
+  test('the store is connected once, and again after the connection is lost', async () => {
+    await subscribe(() => store.pay());
+    await app.returnToFront();
+    expect(store.connections).toBe(1);
+    store.disconnect();
+    await expect(app.restoreSubscription()).rejects.toThrow('try again');
+    expect([await app.restoreSubscription(), store.connections]).toEqual(['unlimited', 2]);
+  });
+
   test('a lapse keeps every saved walk and allows no more', async () => {
     await subscribe(() => store.pay());
     await app.saveWalk('sixth');

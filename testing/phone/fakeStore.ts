@@ -41,6 +41,8 @@ export function fakeStore(os) {
 
   const store = {
     reachable: true,
+    connections: 0,
+    disconnect: () => (connected = false),
     products: [PRODUCTS[os]],
     owned: [],
     finished: new Set(),
@@ -96,7 +98,7 @@ export function fakeStore(os) {
 
   const native = {
     addListener: (name, listener) => void listeners.push({ name, listener }),
-    initConnection: async () => (connected = true),
+    initConnection: async () => (store.connections++, (connected = true)),
     fetchProducts: async () => (reach(), store.products),
     async getAvailableItems() {
       reach();
