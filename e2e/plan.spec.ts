@@ -99,10 +99,15 @@ test('a long-pressed start is saved as a place, used, renamed and deleted', asyn
   await loopCards(page).first().click();
   await expect(page.getByRole('heading', { name: /loop from Ponds$/ })).toBeVisible();
 
-  await page.goto('/places');
+  await page.goto('/more');
+  await page.getByRole('button', { name: /^Saved places/ }).click();
   await tap(page, 'Rename Ponds');
   await giveName(page, 'Swim');
   await expectAccessible(page);
+  await tap(page, 'Swim, Plan from here');
+  await expect(startBar(page)).toContainText('From Swim');
+  await startBar(page).click();
+  await tap(page, 'Edit places');
   await tap(page, 'Delete Swim');
   await tap(page, 'Delete');
   await expect(page.getByText('No saved places yet')).toBeVisible();

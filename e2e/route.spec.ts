@@ -15,7 +15,6 @@ const textOf = (page, label) => figure(page, label).getAttribute('aria-label');
 const pins = (page) => insideMap(page).locator('.markers .disc', { hasText: /\d/ });
 
 async function exportedGpx(page) {
-  await tap(page, 'More actions');
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Export GPX')]);
   return readFileSync(await download.path(), 'utf8');
 }
@@ -97,7 +96,6 @@ test('stops are reordered by a drag and by keys, and the saved route keeps them'
   await handle.press('ArrowUp');
   await expect(stopRows(page)).toHaveText([/Café/, /Stop 2/]);
 
-  await tap(page, 'More actions');
   await tap(page, 'Delete route');
   await tap(page, 'Delete');
   await expect(page).not.toHaveURL(/\/route\//);

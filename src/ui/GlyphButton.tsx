@@ -8,7 +8,7 @@ interface GlyphButtonProps {
   icon: string;
   label: string;
   onPress: () => void;
-  /** On a tinted disc, for a button that stands alone. */
+  /** On a tinted disc, for a button that stands alone or is on. */
   tonal?: boolean;
 }
 

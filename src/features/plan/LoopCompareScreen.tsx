@@ -1,6 +1,7 @@
-import { Redirect, router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { bboxOf } from '@core/geo/bounds';
@@ -12,7 +13,6 @@ import { cancelSearch, searchOtherLoops, usePlanning, type Offer } from '@state/
 import { useDrafts } from '@state/routes';
 import { useSettings } from '@state/settings';
 import { ActionButton } from '@ui/ActionButton';
-import { Caption } from '@ui/Figure';
 import { FloatingCard } from '@ui/FloatingCard';
 import { MapRail, RoundButton } from '@ui/MapRail';
 import { goBack } from '@ui/Page';
@@ -88,9 +88,9 @@ function Comparison({ offer }: { offer: Offer }): ReactElement {
             <SearchProgress text="Finding other loops…" />
           ) : (
             <View style={styles.summary}>
-              <View role="heading" aria-level={1} style={styles.heading}>
-                <Caption>{`${count} for ${targetName(offer.target, units)}`}</Caption>
-              </View>
+              <Text role="heading" aria-level={1} variant="labelLarge" style={styles.heading}>
+                {count} for {targetName(offer.target, units)}
+              </Text>
               <ActionButton mode="text" icon="refresh" onPress={() => void attempt(findOthers)}>
                 Other loops
               </ActionButton>
@@ -102,10 +102,15 @@ function Comparison({ offer }: { offer: Offer }): ReactElement {
   );
 }
 
-export function LoopCompareScreen(): ReactElement {
+export function LoopCompareScreen(): ReactElement | null {
   const offer = usePlanning((planning) => planning.offer);
   // Loops are not stored, so a link or a reload finds none.
-  return offer ? <Comparison offer={offer} /> : <Redirect href="/" />;
+  useFocusEffect(
+    useCallback(() => {
+      if (!offer) router.dismissTo('/');
+    }, [offer]),
+  );
+  return offer && <Comparison offer={offer} />;
 }
 
 const styles = StyleSheet.create({

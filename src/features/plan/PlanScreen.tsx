@@ -32,7 +32,7 @@ const MARGIN = 12;
 const ZOOM = 14;
 
 export function PlanScreen(): ReactElement {
-  const { start, name, note, place, places, position } = usePlanStart();
+  const { start, awaited, name, note, place, places, position } = usePlanStart();
   const isOutside = useIsInReadyArea(start.at).data === false;
   const map = useRef<WalkMapHandle>(null);
   const top = useSafeAreaInsets().top + MARGIN;
@@ -45,10 +45,10 @@ export function PlanScreen(): ReactElement {
   const markers = useMemo(() => {
     const others = places.filter((other) => other !== place);
     const all = others.map((at): MapMarker => ({ id: at.id, at, look: 'place', label: at.name }));
-    if (start.kind !== 'position')
+    if (start.kind !== 'position' && !awaited)
       all.push({ id: 'start', at: start.at, look: 'start', label: place?.name ?? 'Start' });
     return all;
-  }, [places, place, start.kind, start.at]);
+  }, [places, place, awaited, start.kind, start.at]);
 
   function choose(next: Start): void {
     cancelSearch();
@@ -88,7 +88,7 @@ export function PlanScreen(): ReactElement {
       </View>
       <MapRail>
         <RoundButton icon="crosshairs-gps" label="Use my location" onPress={locate} />
-        {!place && (
+        {!place && !awaited && (
           <RoundButton
             icon="bookmark-plus-outline"
             label="Save this place"

@@ -9,6 +9,7 @@ import { TOUCH, usePalette } from '@ui/theme';
 
 import type { TargetField } from './useTargetField';
 
+const NO_BREAK_SPACE = '\u00a0';
 const UNIT_NAMES = { min: 'minutes', km: 'kilometers', mi: 'miles' };
 
 interface TargetStepperProps {
@@ -57,7 +58,7 @@ export function TargetStepper(props: TargetStepperProps): ReactElement {
             <Text variant="titleMedium">{unit}</Text>
             {reading.value && (
               <Text variant="bodySmall" style={{ color: palette.softInk }}>
-                about {counterpartText(reading.value, units)}
+                about {counterpartText(reading.value, units).replaceAll(' ', NO_BREAK_SPACE)}
               </Text>
             )}
           </View>

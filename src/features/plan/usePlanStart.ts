@@ -14,6 +14,8 @@ const TROUBLES = { denied: 'Location is off', unavailable: 'No location found' }
 
 interface PlanStart {
   start: Start;
+  /** The start is the walker's position, which is still being found. */
+  awaited: boolean;
   /** The start in words, and a line under them. */
   name: string;
   note: string;
@@ -48,6 +50,7 @@ export function usePlanStart(): PlanStart {
   const trouble = !chosen && typeof position === 'string' ? `${TROUBLES[position]}. ` : '';
   return {
     start,
+    awaited,
     name: awaited ? names.position : (place?.name ?? names[start.kind]),
     note: awaited || locating ? 'Finding your location…' : trouble + HINT,
     place,

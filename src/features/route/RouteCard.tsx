@@ -53,12 +53,13 @@ export function RouteCard({ route, saved, onPoint, onHeight }: RouteCardProps): 
           role="heading"
           aria-level={1}
           variant="titleMedium"
-          numberOfLines={raised ? 5 : 2}
+          numberOfLines={raised ? 3 : 2}
           style={styles.name}
         >
           {route.name}
         </Text>
         <GlyphButton
+          tonal={favorite}
           icon={favorite ? 'heart' : 'heart-outline'}
           label={favorite ? 'Remove from favorites' : 'Add to favorites'}
           onPress={() => void attempt(() => toggleFavorite(id))}
@@ -106,7 +107,7 @@ export function RouteCard({ route, saved, onPoint, onHeight }: RouteCardProps): 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4 },
-  header: { paddingTop: 4 },
+  header: { paddingTop: 4, paddingBottom: 2 },
   name: { flex: 1, fontSize: 17, lineHeight: 21, textAlign: 'left' },
   details: { paddingHorizontal: GUTTER, gap: 8 },
   direction: { flex: 1 },

@@ -8,6 +8,7 @@ import { courseMarkers } from '@core/map/courseMarkers';
 import type { LatLon, Route } from '@core/model';
 import { distanceIn, durationText, spell } from '@core/units';
 import { WalkMap, type WalkMapHandle } from '@features/map/WalkMap';
+import { exportRoute } from '@state/exporting';
 import { attempt, notify } from '@state/notices';
 import { useDrafts, useStoredRoute } from '@state/routes';
 import { useSettings } from '@state/settings';
@@ -17,8 +18,8 @@ import { MapRail, RoundButton } from '@ui/MapRail';
 import { goBack, Page } from '@ui/Page';
 import { TOUCH } from '@ui/theme';
 
+import { DeleteRouteButton } from './DeleteRouteButton';
 import { RouteCard } from './RouteCard';
-import { RouteMenu } from './RouteMenu';
 import { StopHint } from './StopHint';
 
 const MARGIN = 12;
@@ -35,7 +36,7 @@ function RouteDetail({ route, saved }: { route: Route; saved: boolean }): ReactE
 
   async function add(at: LatLon): Promise<void> {
     const { lengthM, estDurationS } = await addStop(id, at);
-    notify(`Stop added. Now ${spell(distanceIn(units, lengthM))}, ${durationText(estDurationS)}.`);
+    notify(`Stop added: ${spell(distanceIn(units, lengthM))}, ${durationText(estDurationS)}`);
   }
 
   const bottom = insets.bottom + MARGIN;
@@ -54,9 +55,6 @@ function RouteDetail({ route, saved }: { route: Route; saved: boolean }): ReactE
       <StopHint count={route.stops.length} />
       <MapRail side="left">
         <RoundButton icon="arrow-left" label="Back" onPress={goBack} />
-      </MapRail>
-      <MapRail>
-        <RouteMenu route={route} saved={saved} />
         {moved && (
           <RoundButton
             icon="fit-to-screen-outline"
@@ -64,6 +62,14 @@ function RouteDetail({ route, saved }: { route: Route; saved: boolean }): ReactE
             onPress={() => setMoved(false)}
           />
         )}
+      </MapRail>
+      <MapRail>
+        <RoundButton
+          icon="export-variant"
+          label="Export GPX"
+          onPress={() => void attempt(() => exportRoute(route))}
+        />
+        {saved && <DeleteRouteButton id={id} />}
       </MapRail>
       <View style={[styles.overlay, { marginTop: insets.top, marginBottom: bottom }]}>
         <RouteCard route={route} saved={saved} onPoint={showPoint} onHeight={setCardHeight} />
