@@ -18,7 +18,7 @@ export const WAYS = {
 } satisfies Record<string, Way>;
 
 /** Errors are standard deviations on each axis. */
-export interface Receiver {
+interface Receiver {
   accuracyM: number;
   /** Fresh at each fix. */
   jitterM: number;
@@ -37,7 +37,7 @@ export const RECEIVERS = {
   urban: { accuracyM: 16, jitterM: 3, driftM: 7, driftS: 30, roundedS: 0 },
 } satisfies Record<string, Receiver>;
 
-export interface Spell {
+interface Spell {
   seconds: number;
   /** A speed, or one for each second of the spell. */
   mps: number | ((second: number) => number);
@@ -45,7 +45,7 @@ export interface Spell {
   silent?: boolean;
 }
 
-export interface Outing {
+interface Outing {
   spells: Spell[];
   seed?: number;
   way?: Way;

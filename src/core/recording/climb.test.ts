@@ -1,7 +1,7 @@
 import { ORIGIN } from '@testing/courses';
 import { expectWithin } from '@testing/expectWithin';
 import { eventsOf, record, tap } from '@testing/recorder';
-import { standing, traceOf, walking } from '@testing/traces';
+import { RECEIVERS, standing, traceOf, walking } from '@testing/traces';
 
 import { metresBetween } from '../geo/measure';
 import type { LatLon } from '../model';
@@ -67,6 +67,14 @@ describe('climb from stored terrain', () => {
     const { fixes } = traceOf({ spells: [walking(1000)], groundM: hill(80, 500) });
     const heightAt = (point: LatLon) => hill(6, 325)(along(point));
     expectWithin(record(eventsOf(fixes), { heightAt }).gainM, 24, 1);
+  });
+
+  test('is none for a phone that lies still on a steep slope', () => {
+    const heightAt = ({ lat }: LatLon) => (lat - ORIGIN.lat) * 60_000;
+    for (const seed of [1, 2, 3, 4]) {
+      const { fixes } = traceOf({ spells: [standing(420)], receiver: RECEIVERS.urban, seed });
+      expect(record(eventsOf(fixes), { heightAt }).gainM).toBe(0);
+    }
   });
 
   test('takes no step for the datum where the terrain ends or begins', () => {

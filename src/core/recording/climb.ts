@@ -16,7 +16,7 @@ interface Altimeter {
   count: number;
 }
 
-/** Functions here replace a climb's fields, and never change what those hold. */
+/** Functions here change a climb in place. */
 export interface Climb {
   gainM: number;
   heightM: number | null;
@@ -30,7 +30,7 @@ export interface Climb {
   stoodS: number;
 }
 
-export interface Footfall {
+interface Footfall {
   t: number;
   movedM: number;
   terrainM: number | null;
@@ -39,6 +39,7 @@ export interface Footfall {
 
 const LEAST_TERRAIN_RISE_M = 2;
 const LEAST_GPS_RISE_M = 12;
+const LEAST_SMOOTHING_S = 10;
 const STEEPEST = 0.6;
 const JITTER_MEMORY = 20;
 /** By now the filter has caught up with the walker, and any further change is drift. */
@@ -75,9 +76,11 @@ function read(before: Altimeter | null, t: number, altitudeM: number): Altimeter
   // Trouble is believed sooner than calm.
   const memory = missM > before.jitterM ? Math.min(count, JITTER_MEMORY / 2) : count;
   const jitterM = before.jitterM + (missM - before.jitterM) / memory;
-  const share = 1 - Math.exp(-(t - before.t) / 1000 / (10 + 5 * jitterM));
-  const levelM =
-    before.levelM + (altitudeM - before.levelM) * Math.max(share, 1 / (count + 1) ** 1.5);
+  const share = 1 - Math.exp(-(t - before.t) / 1000 / (LEAST_SMOOTHING_S + 5 * jitterM));
+  // The first reading is no better than the next few, so they outweigh it sooner.
+  const weight = Math.max(share, 1 / (count + 1) ** 1.5);
+  const levelM = before.levelM + (altitudeM - before.levelM) * weight;
+  // Jittery heights also drift more, and some of their jitter gets through the filter.
   const leastRiseM = LEAST_GPS_RISE_M + Math.min(3 * jitterM, 4) + 3 * jitterM * Math.sqrt(share);
   return { t, levelM, leastRiseM, lastM: altitudeM, lastRiseM: riseM, jitterM, count };
 }
@@ -108,8 +111,11 @@ export function addFootfall(climb: Climb, { t, movedM, terrainM, altitudeM }: Fo
 }
 
 /** Until the walker first sets off, a change of height is the receiver settling. */
-export function settleHeight(climb: Climb): void {
-  if (climb.altimeter && !climb.onTerrain) restartAt(climb, climb.altimeter.levelM - climb.offsetM);
+export function settleHeight(climb: Climb, gainM: number): void {
+  const { altimeter, onTerrain } = climb;
+  const heightM = altimeter && !onTerrain ? altimeter.levelM - climb.offsetM : climb.heightM;
+  if (heightM !== null) restartAt(climb, heightM);
+  climb.gainM = gainM;
   climb.stoodS = 0;
 }
 

@@ -21,7 +21,7 @@ export interface Gate {
   doubtedChaser: Chaser | null;
 }
 
-export interface Verdict {
+interface Verdict {
   gate: Gate;
   accepted: Fix[];
   /** The ground between the last accepted fix and these was not walked. */

@@ -92,8 +92,9 @@ export function addLeg(
   ledger.distanceM += movedM;
 
   const { climb } = ledger;
+  const { gainM } = climb;
   addFootfall(climb, { t: leg.t, movedM, terrainM: heightAt(at), altitudeM: leg.altitudeM });
-  if (ledger.opening) settleHeight(climb);
+  if (ledger.opening) settleHeight(climb, gainM);
 
   // A stand that took no time leaves no mark.
   if (paused && !ledger.opening && !ledger.isHeld && before?.t === ledger.t) return;

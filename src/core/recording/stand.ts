@@ -86,10 +86,15 @@ function receiverPicksUp(motion: Motion): boolean {
 export function flushStand(motion: Motion, stand: Stand, t: number, legs: Leg[]): void {
   const doubt = doubtOf(motion);
   const line = isStirring(stand, t) ? lineOf(motion) : null;
-  if (!line || evidenceOf(stand, line, doubt) < Math.min(1, LAST_EVIDENCE + doubt.jitterM / 10))
-    return rest(motion, stand, motion.queue.length, legs);
-  leave(motion, stand, line, legs);
-  stride(motion, lineOf(motion), motion.queue.length, legs);
+  const enough = Math.min(1, LAST_EVIDENCE + doubt.jitterM / 10);
+  if (line && evidenceOf(stand, line, doubt) >= enough) {
+    leave(motion, stand, line, legs);
+    stride(motion, lineOf(motion), motion.queue.length, legs);
+  } else {
+    // One leg holds all the time stood, and the screen asks for this every second.
+    motion.queue = motion.queue.slice(-1);
+    rest(motion, stand, 1, legs);
+  }
 }
 
 /** Ends a stand at the moment when the walker set off. One too short for a pause never was. */

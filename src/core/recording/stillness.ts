@@ -89,7 +89,7 @@ export function surelyS(jitterM: number): number {
   return 2 * PAUSE_AFTER_S + 12 * Math.sqrt(jitterM);
 }
 
-export interface Evidence {
+interface Evidence {
   /** `line[i]` is the estimate for `samples[i - 1]`. */
   line: readonly Timed[];
   samples: readonly Timed[];

@@ -26,7 +26,7 @@ export interface Replayed {
   offRoute?: Span[];
 }
 
-export interface ReplayOptions {
+interface ReplayOptions {
   autoPause: boolean;
   guide?: Guide | null;
 }
