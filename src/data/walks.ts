@@ -4,14 +4,14 @@ import type { Course, TrackPoint, Walk, WalkState } from '@core/model';
 import type { Measured } from '@core/session/measured';
 
 /** Selects a `WalkRow` from the `walks` table. */
-export const WALK_COLUMNS = `id, route_id AS routeId, repeats_walk_id AS repeatsWalkId, reversed,
+const WALK_COLUMNS = `id, route_id AS routeId, repeats_walk_id AS repeatsWalkId, reversed,
   started_at AS startedAt, ended_at AS endedAt, distance_m AS distanceM,
   moving_time_s AS movingTimeS, elapsed_s AS elapsedS, gain_m AS gainM, steps,
   avg_cadence AS avgCadence, splits, state`;
 
-export type WalkRow = Omit<Walk, 'reversed' | 'splits'> & { reversed: number; splits: string };
+type WalkRow = Omit<Walk, 'reversed' | 'splits'> & { reversed: number; splits: string };
 
-export function walkFrom(row: WalkRow): Walk {
+function walkFrom(row: WalkRow): Walk {
   return { ...row, reversed: row.reversed === 1, splits: JSON.parse(row.splits) };
 }
 

@@ -9,7 +9,7 @@ export interface StepCounter {
   close(): void;
 }
 
-export interface StepCounting {
+interface StepCounting {
   startT: number;
   /** What an earlier process had counted on this walk. */
   countedBefore: number;
