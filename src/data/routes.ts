@@ -58,7 +58,7 @@ export async function listRoutes(
   { favoritesOnly = false } = {},
 ): Promise<RouteSummary[]> {
   const rows = await db.getAllAsync<Row<RouteSummary>>(
-    `SELECT ${SUMMARY_COLUMNS}, sketch FROM routes WHERE favorite >= ? ORDER BY rowid DESC`,
+    `SELECT ${SUMMARY_COLUMNS}, sketch FROM routes WHERE favorite >= ? ORDER BY created_at DESC`,
     Number(favoritesOnly),
   );
   return rows.map((row) => ({ ...row, favorite: row.favorite === 1 }));

@@ -1,4 +1,3 @@
-// The long JSON columns come last, so that SQLite lists routes without reading them.
 export default `
 CREATE TABLE routes (
   id TEXT PRIMARY KEY NOT NULL,
@@ -19,6 +18,9 @@ CREATE TABLE routes (
   original TEXT NOT NULL
 );
 CREATE INDEX routes_by_source_walk ON routes (source_walk_id);
+-- A route fills pages of its own. This holds all that a list shows, so a list reads none of them.
+CREATE INDEX routes_as_listed
+  ON routes (created_at, id, name, favorite, length_m, est_duration_s, gain_m, sketch);
 
 CREATE TABLE places (
   id TEXT PRIMARY KEY NOT NULL,
