@@ -28,7 +28,10 @@ const CARD_MARGIN = 12;
 const DIRECTIONS = [
   { value: 'recorded', label: 'As recorded' },
   { value: 'reversed', label: 'Reversed' },
-].map((button) => ({ ...button, labelStyle: { paddingVertical: 5, marginHorizontal: -10 } }));
+].map((button) => ({
+  ...button,
+  labelStyle: { paddingVertical: 5, marginHorizontal: -10, maxWidth: 200 },
+}));
 
 function sceneOf(course: Course): { lines: MapLine[]; markers: MapMarker[] } {
   const { geometry: points, skips } = course;
@@ -72,16 +75,9 @@ function Preview({ walkId, recorded }: { walkId: string; recorded: Course }): Re
         onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}
       >
         <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
-          <View>
-            <Text role="heading" variant="titleMedium" numberOfLines={2}>
-              {course.name}
-            </Text>
-            <Text aria-live="polite" variant="bodyMedium" style={{ color: softInk }}>
-              {directionText(course)}
-              {here ? ` ${startText(course, here, units)}` : ''}
-              {course.skips.length > 0 ? ' The dotted part was skipped.' : ''}
-            </Text>
-          </View>
+          <Text role="heading" variant="titleMedium" numberOfLines={2}>
+            {course.name}
+          </Text>
           <FigureRow>
             <Figure size="small" label="Length" amount={distanceIn(units, course.lengthM)} />
             <Figure size="small" label="About" amount={durationText(course.estDurationS)} />
@@ -91,6 +87,11 @@ function Preview({ walkId, recorded }: { walkId: string; recorded: Course }): Re
               amount={course.gainM === null ? 'No terrain data' : heightIn(units, course.gainM)}
             />
           </FigureRow>
+          <Text aria-live="polite" variant="bodyMedium" style={{ color: softInk }}>
+            {directionText(course)}
+            {here ? ` ${startText(course, here, units)}` : ''}
+            {course.skips.length > 0 ? ' The dotted part was skipped.' : ''}
+          </Text>
           {course.elevationProfile && <MiniProfile profile={course.elevationProfile} />}
         </ScrollView>
         <SegmentedButtons value={direction} onValueChange={setDirection} buttons={DIRECTIONS} />
