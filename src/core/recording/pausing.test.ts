@@ -51,6 +51,15 @@ describe('auto-pause', () => {
     expectWithin(record(eventsOf(fixes)).pauses[0]![0], 120, 3);
   });
 
+  test.each([1, 5])('keeps 20 m hops between stops (a fix every %i s)', (everyS) => {
+    const spells = Array.from({ length: 12 }, () => [walking(15), standing(15)]).flat();
+    const receiver = { ...RECEIVERS.filtered, accuracyM: 10 };
+    const { fixes, truthM } = traceOf({ spells, receiver, everyS });
+    const walk = record(eventsOf(fixes));
+    expectWithin(walk.distanceM, truthM, 0.05 * truthM);
+    expectWithin(walk.movingTimeS, 180, 18);
+  });
+
   test('does not pause for a halt of 6 s', () => {
     const { fixes } = traceOf({ spells: [walking(60), standing(6), walking(60)] });
     expect(record(eventsOf(fixes)).movingTimeS).toBe(126);

@@ -103,7 +103,12 @@ function leave(motion: Motion, stand: Stand, line: Estimate[], legs: Leg[]): voi
   const last = line[line.length - 1]!;
   // After a long silence, the time that the way took is judged by the walker's usual pace.
   const wasSilent = secondsBetween(line[line.length - 2]!, last) > SILENCE_S;
-  const seenMps = Math.max(speedOverLast(line, SETTING_OFF_S), PAUSE_BELOW_MPS);
+  // The longer window may still hold standing, and the shorter one a waver.
+  const seenMps = Math.max(
+    speedOverLast(line, SETTING_OFF_S / 3),
+    speedOverLast(line, SETTING_OFF_S),
+    PAUSE_BELOW_MPS,
+  );
   const mps = wasSilent ? Math.max(motion.paceMps, seenMps) : seenMps;
   const first = setOffAt(line, mps);
   const setOff = line[first]!;

@@ -139,7 +139,7 @@ export function wanderM({ accuracyM, jitterM }: Doubt): number {
 
 /** From 1 up, the line has kept a walking speed for longer than the receiver's errors could. */
 export function briskness(line: readonly Timed[], { accuracyM, jitterM }: Doubt): number {
-  return lastRun(line, 1, RESUME_ABOVE_MPS, 1).leadM / (4 + 0.5 * accuracyM + 3 * jitterM);
+  return lastRun(line, 1, RESUME_ABOVE_MPS, 1).leadM / (3.5 + 0.2 * accuracyM + 4 * jitterM);
 }
 
 /** The speed along the last `seconds` of a line, leaving out its first point. */
