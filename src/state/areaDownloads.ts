@@ -84,7 +84,7 @@ async function download(job: Job): Promise<void> {
   }
   await withFiles(() => withDatabase((db) => markAreaReady(db, job.id, quote.regions)));
   forgetAreas();
-  notify(`${job.name} is ready to use offline.`);
+  if (!signal.aborted) notify(`${job.name} is ready to use offline.`);
 }
 
 async function run(job: Job): Promise<void> {

@@ -15,7 +15,7 @@ import { groupBy } from './paths/writeCell';
 import { buildTiles } from './tiles/buildTiles';
 import { writePackage } from './writePackage';
 
-export interface RegionSources {
+interface RegionSources {
   name: string;
   extract: Extract;
   heightAt: HeightAt;
