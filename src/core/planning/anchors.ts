@@ -17,7 +17,7 @@ const ARRIVAL_WEIGHT = 1.2;
 const USED_PENALTY = 0.8;
 /** Nodes nearer or farther than these shares of the leg are not looked at. */
 const NEAREST = 0.4;
-const FARTHEST = 1.5;
+const FARTHEST = 2.5;
 /** Choosing an anchor also uses up the nodes past this share of the way to it. */
 const USED_FROM = 0.6;
 

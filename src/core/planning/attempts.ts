@@ -32,10 +32,10 @@ interface Outing {
 
 /** One leg makes a wide triangle. More, and shorter, let a loop stay inside a park. */
 const QUICK_OUTINGS = [
-  { share: 0.3, legs: 1 },
   { share: 0.45, legs: 2 },
-  { share: 0.55, legs: 3 },
-  { share: 0.3, legs: 1 },
+  { share: 0.35, legs: 1 },
+  { share: 0.6, legs: 3 },
+  { share: 0.35, legs: 1 },
 ];
 /** These first attempts come home by the first tree. Later ones seek the way home afresh. */
 export const QUICK_ATTEMPTS = QUICK_OUTINGS.length;
@@ -54,8 +54,8 @@ const MAX_LEGS = 14;
 const REWORK_KEPT_SHARE = 0.55;
 const REWORK_COST_SHARE = 0.22;
 /** What each crossing or curl adds to a loop's score. */
-const KNOT_SCORE = 0.15;
-const LOOP_DISLIKES = { repeat: 10, beside: 5 };
+const KNOT_SCORE = 0.3;
+const LOOP_DISLIKES = { repeat: 16, beside: 9 };
 
 /** Multiples of these, modulo 1, spread evenly however many are taken. */
 const GOLDEN = 0.618034;

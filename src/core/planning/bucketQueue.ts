@@ -1,7 +1,7 @@
 import { NONE } from '../graph/network';
 
-/** Costs within one bucket of 8 count as equal, which is a few steps of path. */
-const BUCKET_SHIFT = 3;
+/** Costs within one bucket of 16 count as equal, which is a few steps of path. */
+const BUCKET_SHIFT = 4;
 /** The buckets form a ring. A cost too far ahead for it waits in the farthest bucket. */
 const LAST_BUCKET = 1023;
 

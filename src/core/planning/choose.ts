@@ -11,7 +11,7 @@ export const MAX_LOOPS = 3;
 /** Two loops that share more than this are one choice. */
 const MOST_OVERLAP = 0.585;
 /** Added to a loop's score for the share that it has in common with each one chosen before. */
-const OVERLAP_WEIGHT = 0.5;
+const OVERLAP_WEIGHT = 0.7;
 /** The best loop may leave no room for two good others, so this many are tried as the first. */
 const FIRSTS_TRIED = 40;
 

@@ -35,7 +35,7 @@ interface Option extends Contact {
 }
 
 /** A detour should above all be short, so a link costs its length plus this much of its usual cost. */
-const SCENERY_WEIGHT = 0.35;
+const SCENERY_WEIGHT = 0.13;
 const DISLIKES = { repeat: 1.5, beside: 0.5, knot: 0 };
 /** The cost of each metre of the route left out. */
 const DROPPED_COST = 0.25;

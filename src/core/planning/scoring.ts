@@ -18,10 +18,10 @@ const SLIGHT_REPEAT = 0.045;
 const MOST_REPEAT = 0.45;
 
 /** A score is the mean cost of a metre, plus these. Lower is better. */
-const CLOSE_ERROR_WEIGHT = 14;
-const FAR_ERROR_WEIGHT = 8;
-const POOR_FIT_PENALTY = 2;
-const THINNESS_WEIGHT = 0.9;
+const CLOSE_ERROR_WEIGHT = 22;
+const FAR_ERROR_WEIGHT = 14;
+const POOR_FIT_PENALTY = 4;
+const THINNESS_WEIGHT = 1.3;
 
 /** Keeps a loop inside its band however its length is measured. */
 const BAND_MARGIN = 0.003;

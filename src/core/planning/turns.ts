@@ -1,5 +1,5 @@
-/** What a right-angle turn costs, in metres of pleasant path. It keeps a walk from zigzagging. */
-const RIGHT_ANGLE_COST = 16;
+/** What a right-angle turn costs; a metre of quiet street costs about 5. It keeps a walk from zigzagging. */
+const RIGHT_ANGLE_COST = 28;
 /** A bend of less than this share of a right angle is simply following the path. */
 const FREE_BEND = 0.3;
 

@@ -31,28 +31,28 @@ const COST_BY_HIGHWAY: Record<string, number> = {
   cycleway: 1.9,
   unclassified: 2,
   road: 2.2,
-  service: 2.3,
-  tertiary: 2.5,
-  steps: 3.5,
+  service: 2.6,
+  tertiary: 3.2,
+  steps: 5,
   platform: 4,
-  secondary: 5.5,
-  primary: 6,
-  trunk: 7.5,
+  secondary: 11,
+  primary: 12,
+  trunk: 14,
   corridor: 8,
   elevator: 8,
 };
 const SIDEWALK_COST = 1.8;
-const DRIVEWAY_COST = 5.5;
-const INDOOR_COST = 10;
+const DRIVEWAY_COST = 8;
+const INDOOR_COST = 20;
 /** For a kind of way that is not listed above but is signed for walkers. */
 const UNLISTED_COST = 3;
-const TUNNEL_FACTOR = 3;
+const TUNNEL_FACTOR = 4;
 /** Following the outline of a square is a longer way than anyone would take across it. */
 const OUTLINE_FACTOR = 1.5;
 const NO_SIDEWALK_FACTOR = 1.5;
 const FAST_KMH = 70;
 const KMH_PER_MPH = 1.609;
-const TOLLS = { steps: 25, crossing: 15, tunnel: 80, indoor: 150, ford: 100 };
+const TOLLS = { steps: 50, crossing: 25, tunnel: 150, indoor: 300, ford: 200 };
 
 const NEVER =
   /^(motorway|construction|proposed|planned|raceway|bus_guideway|abandoned|disused|razed|via_ferrata|no$)/;
