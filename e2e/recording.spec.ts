@@ -150,10 +150,9 @@ test('along a loop: what is left, the way back after straying, and the arrival',
     .toBeLessThan(40);
 
   await tap(page, 'Simulate: stray');
-  await tap(page, 'Simulation speed: 1×');
+  await walkOn(page, 100);
   await expect(figure(page, 'guidance')).toContainText(/Off route.*The route is \d+ m [a-z]+/);
   await expectAccessible(page);
-  await walkOn(page, 200);
   await tap(page, 'Simulate: stand');
   await walkOn(page, 3000);
   await expect(figure(page, 'guidance')).toContainText('You have arrived');

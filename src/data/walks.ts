@@ -97,8 +97,13 @@ export async function findWaitingWalk(db: SQLiteDatabase): Promise<string | null
   return row?.id ?? null;
 }
 
-export async function writeSetAside(db: SQLiteDatabase, id: string): Promise<void> {
-  await db.runAsync(`UPDATE walks SET set_aside = 1 WHERE id = ? AND state = 'finished'`, id);
+/** False if the walk is no longer waiting to be saved. */
+export async function writeSetAside(db: SQLiteDatabase, id: string): Promise<boolean> {
+  const { changes } = await db.runAsync(
+    `UPDATE walks SET set_aside = 1 WHERE id = ? AND state = 'finished'`,
+    id,
+  );
+  return changes > 0;
 }
 
 /** The course that the walk followed, or null for a free walk. */

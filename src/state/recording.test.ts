@@ -162,6 +162,7 @@ describe('relaunching', () => {
     const { id } = await finished(phone);
     expect(await phone.launch()).toEqual({ summaryId: id });
     await phone.app.setWalkAside(id);
+    expect(require('./notices').useNotice.getState().notice.text).toMatch('waits on the Walk tab');
     expect(await phone.launch()).toBeNull();
     expect(await phone.stored()).toMatchObject([{ state: 'finished' }]);
   });

@@ -4,6 +4,7 @@ import type { Course, TrackPoint, Walk } from '@core/model';
 import { withDatabase } from '@data/database';
 import { deleteWalk, readCourse, readTrack, readWalk, writeSetAside } from '@data/walks';
 
+import { notify } from './notices';
 import { releaseIfIdle, replaceSession, withSession } from './recordingSession';
 import { changed, useStored } from './stored';
 
@@ -23,8 +24,9 @@ export function useWholeWalk(id: string): UseQueryResult<WholeWalk | null> {
 }
 
 /** Leaves an unsaved walk for later: it stays on the Walk tab, but a launch no longer opens it. */
-export function setWalkAside(id: string): Promise<void> {
-  return withDatabase((db) => writeSetAside(db, id));
+export async function setWalkAside(id: string): Promise<void> {
+  if (await withDatabase((db) => writeSetAside(db, id)))
+    notify('Not saved yet. It waits on the Walk tab.');
 }
 
 /** Nothing of a removed walk is kept, whether it was saved or not. */

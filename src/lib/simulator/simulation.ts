@@ -70,8 +70,8 @@ function catchUp(extraMs: number, gait?: Gait): void {
   if (fixes.length > 0) listener(fixes);
 }
 
-/** Lives through `seconds` at once, in `gait` or else the present one. */
-export function skipAhead(seconds: number, gait?: Gait): void {
+/** Lives through `seconds` at once, in `gait`. */
+export function skipAhead(seconds: number, gait: Gait): void {
   catchUp(0);
   catchUp(Math.round(seconds) * 1000, gait);
 }

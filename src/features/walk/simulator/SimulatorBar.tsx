@@ -79,7 +79,7 @@ export function SimulatorBar(): ReactElement | null {
             key={metres}
             text={`+${text}`}
             label={`Simulate: walk +${text}`}
-            onPress={() => skipAhead(metres / WALKING_MPS, 'walk')}
+            onPress={() => skipAhead(metres / WALKING_MPS, run.gait === 'stray' ? 'stray' : 'walk')}
           />
         ))}
       </View>
