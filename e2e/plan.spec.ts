@@ -38,7 +38,7 @@ test('plan a loop on the Heath, walk it, and find it in History after a restart'
   await findLoops(page);
   await expect(loopCards(page)).toHaveCount(3);
   await mapReady(page);
-  await expect(insideMap(page).locator('.badges .disc')).toHaveText(['A', 'B', 'C']);
+  await expect(insideMap(page).getByText(/^[ABC]$/)).toHaveText(['A', 'B', 'C']);
   const plannedKm = (await lengthsOf(page))[1];
 
   await loopCards(page).nth(1).click();

@@ -12,7 +12,7 @@ import { chooseSimulatedWalker, finishWalk, walkOn } from './walker';
 const ODD_NAME = `"Tom's" </script><b>&amp; 🥾👨‍👩‍👧 נחל نهر \\ $& %s`;
 
 const textOf = (page, label) => figure(page, label).getAttribute('aria-label');
-const pins = (page) => insideMap(page).locator('.markers .disc', { hasText: /\d/ });
+const pins = (page) => insideMap(page).getByText(/^\d+$/);
 
 async function exportedGpx(page) {
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Export GPX')]);
