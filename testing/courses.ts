@@ -66,7 +66,7 @@ export interface Gait {
   rests?: { atM: number; seconds: number }[];
 }
 
-export type TrueSighting = Sighting & { truthM: number };
+type TrueSighting = Sighting & { truthM: number };
 
 /** The fixes of someone who walks `line` to its end, and stands there for a moment. */
 export function walkAlong(line: LatLon[], gait: Gait = {}): TrueSighting[] {
@@ -146,7 +146,7 @@ export function walkOf(id: string, track: TrackPoint[], rest: Partial<Walk> = {}
 
 /** A closed, winding line of about `lengthM`, with a corner every 10 m or so. */
 export function rambleOf(lengthM: number): LatLon[] {
-  const radiusM = lengthM / 8.2;
+  const radiusM = lengthM / 7.85;
   const wiggles = Math.round(lengthM / 250);
   return curveOf(Math.round(lengthM / 10), (a) => {
     const r = radiusM * (1 + 0.2 * Math.sin(5 * a)) + 15 * Math.sin(wiggles * a);

@@ -12,7 +12,7 @@ export interface Guess {
 }
 
 /** What the walker did since the guesses were made. */
-export interface Stride {
+interface Stride {
   /** In a straight line. */
   movedM: number;
   /** Time in which they were out of sight, or away from the course. */

@@ -23,7 +23,7 @@ export interface RouteProgress {
 }
 
 /** What a walker with the phone in a pocket should be told. */
-export interface Cue {
+interface Cue {
   say: string;
   vibrate: boolean;
 }

@@ -7,7 +7,7 @@ const SAME_TIME_S = 5;
 
 type Figures = Pick<Walk, 'distanceM' | 'movingTimeS' | 'gainM'>;
 
-export interface Comparison {
+interface Comparison {
   verdict: string;
   rows: { label: string; now: string; before: string }[];
 }
