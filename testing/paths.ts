@@ -16,12 +16,12 @@ const ORIGIN: LatLon = { lat: 51.563412, lon: -0.175781 };
 export const at = (x: number, y: number): LatLon => shifted(ORIGIN, x, y);
 export const xyOf = flattener(ORIGIN);
 
-export interface Drawn {
+interface Drawn {
   tags: Tags;
   points: Metres[];
 }
 
-export interface Sketch {
+interface Sketch {
   ways: Drawn[];
   nodes?: Drawn[];
   areas?: Drawn[];
@@ -90,7 +90,7 @@ export function loopsOn(network: Network, start: LatLon, metres: number): Loop[]
 }
 
 /** A point for every two metres of a route. */
-export function samplesOf({ geometry }: RouteShape): Xy[] {
+function samplesOf({ geometry }: RouteShape): Xy[] {
   const distances = distancesAlong(geometry);
   const count = Math.floor(distances.at(-1)! / 2);
   return Array.from({ length: count }, (_, i) => xyOf(pointAlong(geometry, distances, 2 * i + 1)));

@@ -3,7 +3,7 @@ import type { Patch } from './patch';
 import type { Tree } from './tree';
 
 /** One stretch of the way out, as wished for. */
-export interface Leg {
+interface Leg {
   lengthM: number;
   /** Radians counterclockwise from east. */
   bearing: number;

@@ -5,7 +5,7 @@ const BUCKET_SHIFT = 4;
 /** The buckets form a ring. A cost too far ahead for it waits in the farthest bucket. */
 const LAST_BUCKET = 1023;
 
-export interface BucketQueue {
+interface BucketQueue {
   push(item: number, cost: number): void;
   /** One of the cheapest items, or NONE. */
   pop(): number;

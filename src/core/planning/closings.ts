@@ -41,7 +41,7 @@ export function* withChords({ firstArc, nextArc, tails }: Patch, tree: Tree): Wo
 }
 
 /** The three parts of a loop: a trail, then a way on from its tip, then a way home. */
-export interface Meeting {
+interface Meeting {
   trail: Trail;
   onward: Tree;
   home: HomeTree;

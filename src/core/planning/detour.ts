@@ -8,7 +8,7 @@ import { emptyTrail, extend, type Trail } from './trail';
 import { growTree, type Tree, wayTo } from './tree';
 import { finish } from './work';
 
-export interface DetourRequest {
+interface DetourRequest {
   route: Section;
   stop: Spot;
   /** The places between which the route should be left and rejoined: the stops before and after. */
@@ -22,7 +22,7 @@ export interface DetourRequest {
 }
 
 /** A way from the stop to a place on the route. */
-export interface Branch {
+interface Branch {
   place: number;
   way: Section;
 }

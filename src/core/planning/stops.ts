@@ -34,7 +34,7 @@ const WORTH_TURNING_M = 100;
 
 const UNREACHABLE = 'No public path leads from this route to that stop.';
 
-export interface RouteWithStops {
+interface RouteWithStops {
   shape: RouteShape;
   /** Where each stop lies on the new shape. */
   snapped: LatLon[];

@@ -4,7 +4,7 @@ import { readNumber, type Reading } from '../typed';
 import { METRES_PER_UNIT } from '../units';
 
 export const MINUTES_RANGE = { least: 10, most: 240 };
-export const METRES_RANGE = { least: 500, most: 30_000 };
+const METRES_RANGE = { least: 500, most: 30_000 };
 /** A start farther than this from every path is refused. */
 export const START_REACH_M = 250;
 

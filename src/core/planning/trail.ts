@@ -27,10 +27,14 @@ export interface Trail {
   /** By link: whether the trail has used it, and what walking it now costs on top of its own cost. */
   isWalked: Uint8Array;
   linkSurcharge: Float32Array;
-  /** By node. */
-  isVisited: Uint8Array;
+  /** By node: how far along the trail it was last reached, or 0. */
+  visitedAtM: Float32Array;
   dislikes: Dislikes;
 }
+
+/** A ring shorter than this only pads the length, and counts as several knots. */
+const CURL_M = 300;
+const CURL_KNOTS = 4;
 
 /** Charges the links beside this one, and gives the length over which it doubles back beside itself. */
 function chargeBesides(
@@ -68,7 +72,7 @@ export function emptyTrail({ linkCount, nodeCount }: Patch, dislikes: Dislikes):
     besideM: 0,
     isWalked: new Uint8Array(linkCount),
     linkSurcharge: new Float32Array(linkCount),
-    isVisited: new Uint8Array(nodeCount),
+    visitedAtM: new Float32Array(nodeCount),
     dislikes,
   };
 }
@@ -79,7 +83,7 @@ export function extend(patch: Patch, trail: Trail, arcs: readonly number[]): Tra
   const { repeat, beside, knot } = trail.dislikes;
   const isWalked = new Uint8Array(trail.isWalked);
   const linkSurcharge = new Float32Array(trail.linkSurcharge);
-  const isVisited = new Uint8Array(trail.isVisited);
+  const visitedAtM = new Float32Array(trail.visitedAtM);
   let { tip, lengthM, cost, reliefM, sweep, repeatedM, besideM } = trail;
   let last = trail.arcs[trail.arcs.length - 1] ?? NONE;
   for (let i = 0; i < arcs.length; i++) {
@@ -96,13 +100,22 @@ export function extend(patch: Patch, trail: Trail, arcs: readonly number[]): Tra
     if (isWalked[link]) repeatedM += metres;
     else {
       besideM += selfM + linkSurcharge[link]! / beside;
-      cost += selfM * beside + (isVisited[tip] ? knot : 0);
+      cost += selfM * beside;
+      const beforeM = visitedAtM[tip]!;
+      if (beforeM > 0) cost += lengthM - beforeM < CURL_M ? CURL_KNOTS * knot : knot;
     }
     isWalked[link] = 1;
     linkSurcharge[link] = repeat * metres;
-    isVisited[tip] = 1;
+    visitedAtM[tip] = lengthM;
     last = arc;
   }
   const totals = { tip, lengthM, cost, reliefM, sweep, repeatedM, besideM };
-  return { ...trail, ...totals, arcs: trail.arcs.concat(arcs), isWalked, linkSurcharge, isVisited };
+  return {
+    ...trail,
+    ...totals,
+    arcs: trail.arcs.concat(arcs),
+    isWalked,
+    linkSurcharge,
+    visitedAtM,
+  };
 }

@@ -44,7 +44,7 @@ function settler(patch: Patch, growth: Growth, tree: Tree): () => boolean {
   const { firstArc, nextArc, tails, headings, x, y } = patch;
   const { cost: linkCost, lengthM: linkM, reliefM: linkReliefM, sweep: arcSweep } = patch;
   const { root, trail, reachM, budgetM, mostCost = Infinity } = growth;
-  const { isWalked, isVisited, linkSurcharge } = trail;
+  const { isWalked, visitedAtM, linkSurcharge } = trail;
   const knotCost = trail.dislikes.knot;
   const { order, isReached, via, cost, lengthM, reliefM, sweep, repeatedM } = tree;
   const [goalX, goalY] = [x[growth.goal]!, y[growth.goal]!];
@@ -70,7 +70,7 @@ function settler(patch: Patch, growth: Growth, tree: Tree): () => boolean {
         reliefM[node] = reliefM[parent]! + linkReliefM[link]!;
         sweep[node] = sweep[parent]! + arcSweep[arrival]!;
         let againM = repeatedM[parent]!;
-        if (isVisited[node]) {
+        if (visitedAtM[node]! > 0) {
           if (isWalked[link]) againM += metres;
           else cost[node]! += knotCost;
         }
@@ -125,7 +125,7 @@ export function* growTree(patch: Patch, growth: Growth): Work<Tree> {
 export function reprice<T extends Tree>(patch: Patch, tree: T, trail: Trail): T {
   const { tails, lengthM } = patch;
   const { order, count, via, cost: plainCost } = tree;
-  const { isWalked, isVisited, linkSurcharge } = trail;
+  const { isWalked, visitedAtM, linkSurcharge } = trail;
   const knotCost = trail.dislikes.knot;
   const cost = new Float32Array(patch.nodeCount);
   const repeatedM = new Float32Array(patch.nodeCount);
@@ -136,7 +136,7 @@ export function reprice<T extends Tree>(patch: Patch, tree: T, trail: Trail): T 
     const parent = tails[arc]!;
     let total = cost[parent]! + plainCost[node]! - plainCost[parent]! + linkSurcharge[link]!;
     let againM = repeatedM[parent]!;
-    if (isVisited[node]) {
+    if (visitedAtM[node]! > 0) {
       if (isWalked[link]) againM += lengthM[link]!;
       else total += knotCost;
     }

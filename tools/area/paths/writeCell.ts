@@ -14,7 +14,7 @@ import { totalM } from './pruning';
 import type { Segment, Vertex } from './segments';
 import type { Setting } from './surroundings';
 
-export interface Survey {
+interface Survey {
   settings: Map<Segment, Setting>;
   heights: Map<Vertex, number | null>;
 }
