@@ -1,8 +1,12 @@
 import { GeoJSONVT } from '@maplibre/geojson-vt';
 import { fromGeojsonVt, type Feature as CutFeature } from '@maplibre/vt-pbf';
+import Flatbush from 'flatbush';
 
-import { cellKey, cellOfTile } from '../../../src/core/area/grid';
+import { CELL_ZOOM, cellKey, cellOfKey, cellOfTile, positionOf } from '../../../src/core/area/grid';
+import { bboxOf } from '../../../src/core/geo/bounds';
 import { TILE_ZOOMS } from '../../../src/core/map/tileSchema';
+import type { Bbox } from '../../../src/core/model';
+import { groupBy } from '../paths/writeCell';
 import type { MapFeature } from './feature';
 
 export interface TileAddress {
@@ -18,6 +22,8 @@ export interface Tile extends TileAddress {
 
 const EXTENT = 4096;
 const POINT = 1;
+/** In cells: more than the 64 units by which a tile overlaps its neighbors. */
+const MARGIN = 0.02;
 /** Hides the overview under a detail tile. */
 // prettier-ignore
 const GROUND: CutFeature = {
@@ -53,7 +59,7 @@ function encode(
   return fromGeojsonVt(layers, { version: 2, extent: EXTENT });
 }
 
-export function cutTiles(features: readonly MapFeature[], addresses: TileAddress[]): Tile[] {
+function cutFrom(features: readonly MapFeature[], addresses: TileAddress[]): Tile[] {
   const index = new GeoJSONVT(
     {
       type: 'FeatureCollection',
@@ -70,5 +76,32 @@ export function cutTiles(features: readonly MapFeature[], addresses: TileAddress
   return addresses.map(({ z, x, y }) => {
     const cut = [...(index.getTile(z, x, y)?.features ?? [])] as CutFeature[];
     return { z, x, y, bytes: encode(cut, features, { z, x, y }) };
+  });
+}
+
+function boundsOf({ geometry }: MapFeature): Bbox {
+  const numbers = (geometry as { coordinates: unknown[] }).coordinates.flat(3) as number[];
+  const points = [];
+  for (let i = 0; i < numbers.length; i += 2)
+    points.push({ lon: numbers[i]!, lat: numbers[i + 1]! });
+  return bboxOf(points);
+}
+
+/** The cutter keeps every tile that it has made, so each cell gets its own, and memory stays flat. */
+export function cutTiles(features: readonly MapFeature[], addresses: TileAddress[]): Tile[] {
+  if (features.length === 0 || addresses.some(({ z }) => z < CELL_ZOOM))
+    return cutFrom(features, addresses);
+  const bounds = new Flatbush(features.length);
+  for (const feature of features) bounds.add(...boundsOf(feature));
+  bounds.finish();
+  const byCell = groupBy(addresses, ({ z, x, y }) => cellKey(cellOfTile(z, x, y)));
+  return [...byCell].flatMap(([key, inCell]) => {
+    const { x, y } = cellOfKey(key);
+    const corners = [-MARGIN, 1 + MARGIN].map((by) => positionOf({ x: x + by, y: y + by }));
+    const near = bounds.search(...bboxOf(corners)).sort((a, b) => a - b);
+    return cutFrom(
+      near.map((i) => features[i]!),
+      inCell,
+    );
   });
 }
