@@ -25,6 +25,8 @@ module.exports = {
       ],
       modulePathIgnorePatterns: ['<rootDir>/.cache'],
       transform: {
+        // As in the other project, or their coverage of a file would not add up.
+        '/src/core/.*\\.ts$': '<rootDir>/testing/transform.js',
         '\\.walkarea$': '<rootDir>/testing/assetPath.js',
         '\\.mjs$': '<rootDir>/testing/transform.js',
       },

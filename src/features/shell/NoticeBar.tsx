@@ -6,7 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const READING_MS_PER_LETTER = 60;
 
-/** Shows at the top, where it covers no tab and no main button. */
+const APP_BAR_HEIGHT = 64;
+
+/** Shows under the app bar, where it covers no tab, no main button and no way back. */
 export function NoticeBar(): ReactElement | null {
   const notice = useNotice((state) => state.notice);
   const { top } = useSafeAreaInsets();
@@ -17,7 +19,7 @@ export function NoticeBar(): ReactElement | null {
       visible
       duration={2500 + READING_MS_PER_LETTER * notice.text.length}
       onDismiss={dismissNotice}
-      wrapperStyle={[styles.place, { top }]}
+      wrapperStyle={[styles.place, { top: top + APP_BAR_HEIGHT }]}
       style={styles.bar}
       pointerEvents="none"
     >
