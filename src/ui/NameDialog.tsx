@@ -1,7 +1,7 @@
 import { messageOf } from '@core/refusal';
 import { readName } from '@core/typed';
 import { useRef, useState, type ReactElement } from 'react';
-import { ActionButton } from './ActionButton';
+import { CancelOrSave } from './CancelOrSave';
 import { Field } from './Field';
 import { Prompt } from './Prompt';
 
@@ -37,14 +37,7 @@ function OpenNameDialog({ initialName, onSave, ...frame }: NameDialogProps): Rea
     }
   }
 
-  const actions = (
-    <>
-      <ActionButton mode="text" onPress={frame.onDismiss}>
-        Cancel
-      </ActionButton>
-      <ActionButton onPress={save}>Save</ActionButton>
-    </>
-  );
+  const actions = <CancelOrSave onCancel={frame.onDismiss} onSave={save} />;
   return (
     <Prompt {...frame} dismissable={text === initialName} actions={actions}>
       <Field

@@ -11,7 +11,7 @@ import { readName } from '../../src/core/typed';
 import type { Extract } from './osm';
 import { clipRings, outlineOf } from './outline';
 import { buildPathGraphs } from './paths/buildPathGraphs';
-import { groupBy } from './paths/writeCell';
+import { groupBy } from './groupBy';
 import { buildTiles } from './tiles/buildTiles';
 import { writePackage } from './writePackage';
 

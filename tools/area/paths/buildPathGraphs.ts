@@ -5,7 +5,8 @@ import { joinIntoEdges } from './edges';
 import { prune } from './pruning';
 import { walkableSegments } from './segments';
 import { surroundingsOf } from './surroundings';
-import { groupBy, writeCell } from './writeCell';
+import { groupBy } from '../groupBy';
+import { writeCell } from './writeCell';
 
 /** The path graph of each grid cell that has paths, by cell key. */
 export function buildPathGraphs(extract: Extract, heightAt: HeightAt): Map<string, Uint8Array> {

@@ -8,6 +8,7 @@ import {
   NO_HEIGHT,
   UNITS_PER_DEGREE,
 } from '../../../src/core/graph/format';
+import { groupBy } from '../groupBy';
 import { costOf } from './costs';
 import { cellOf, type Edge, findBesides } from './edges';
 import { totalM } from './pruning';
@@ -27,15 +28,6 @@ const HIGHEST_UNITS = 32767;
 
 const units = (degrees: number): number => Math.round(degrees * UNITS_PER_DEGREE);
 const endsOf = ({ vertices }: Edge): Vertex[] => [vertices[0]!, vertices.at(-1)!];
-
-export function groupBy<T>(items: T[], keyOf: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
-}
 
 function runningTotals(counts: number[]): number[] {
   let total = 0;

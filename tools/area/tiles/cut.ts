@@ -6,7 +6,7 @@ import { CELL_ZOOM, cellKey, cellOfKey, cellOfTile, positionOf } from '../../../
 import { bboxOf } from '../../../src/core/geo/bounds';
 import { TILE_ZOOMS } from '../../../src/core/map/tileSchema';
 import type { Bbox } from '../../../src/core/model';
-import { groupBy } from '../paths/writeCell';
+import { groupBy } from '../groupBy';
 import type { MapFeature } from './feature';
 
 export interface TileAddress {
