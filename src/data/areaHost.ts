@@ -2,7 +2,7 @@ import {
   INDEX_FILE,
   type ListedFile,
   MAX_INDEX_BYTES,
-  readIndex,
+  readCatalog,
   type Region,
 } from '@core/area/catalog';
 import { openPackage } from '@core/area/package';
@@ -86,7 +86,7 @@ export async function fetchRegions(signal?: AbortSignal): Promise<Region[]> {
   if (!buildSettings.areaHost) throw new Refusal('This build of the app has no download host.');
   const bytes = await receive(INDEX_FILE, MAX_INDEX_BYTES, { signal });
   if (!bytes) throw new Refusal('The list of areas is too large to read.');
-  return readIndex(new TextDecoder().decode(bytes));
+  return readCatalog(new TextDecoder().decode(bytes));
 }
 
 export async function isIntact(

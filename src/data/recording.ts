@@ -37,7 +37,7 @@ export async function writeEntry(db: SQLiteDatabase, entry: string): Promise<voi
 }
 
 /** Call it in a transaction. `points` are the last of the checkpoint's `pointCount`. */
-export async function writeCheckpoint(
+export async function putCheckpoint(
   db: SQLiteDatabase,
   walkId: string,
   { state, marks, pointCount }: Checkpoint,

@@ -1,6 +1,6 @@
 import { BUNDLED_AREA } from '@core/area/bundled';
 import { filesOf } from '@core/area/catalog';
-import { cellKey } from '@core/area/grid';
+import { keyOfCell } from '@core/area/grid';
 import { quoteArea } from '@core/area/quote';
 import { bboxAround } from '@core/geo/bounds';
 import { startHost } from '@testing/areaHost';
@@ -83,7 +83,7 @@ test('the bundled area gives paths, map and terrain at first launch, with no req
   expect(bundled).toMatchObject({ name: 'Hampstead Heath', bundled: true, status: 'ready' });
   expect(bundled.sizeBytes).toBeLessThanOrEqual(4e6);
   const packages = await app.packagesTouching(bboxAround(BUNDLED_AREA.centre, 12_000));
-  expect(packages.map(({ cell }) => cellKey(cell))).toEqual([
+  expect(packages.map(({ cell }) => keyOfCell(cell))).toEqual([
     '4091-2721',
     '4092-2721',
     '4091-2722',

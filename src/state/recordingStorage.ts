@@ -19,7 +19,7 @@ import { measuredFromTrack, measuredOf, type Measured } from '@core/session/meas
 import { sketchOf } from '@core/track/sketch';
 import { heightsAround } from '@data/areaPackages';
 import { inTransaction, withDatabase } from '@data/database';
-import { deleteRecording, readRecording, writeCheckpoint, writeEntry } from '@data/recording';
+import { deleteRecording, readRecording, putCheckpoint, writeEntry } from '@data/recording';
 import { appendTrack } from '@data/track';
 import {
   insertWalk,
@@ -85,7 +85,7 @@ export async function createSession(
   };
   await inTransaction(async (db) => {
     await insertWalk(db, walk, { course });
-    await writeCheckpoint(db, walk.id, checkpoint, []);
+    await putCheckpoint(db, walk.id, checkpoint, []);
   });
   return { walk, course: course ?? null, journal, context, terrainAt: null };
 }
@@ -131,7 +131,7 @@ export function storeStep(session: Session, write: Write, journal: Journal): Pro
   if ('entry' in write) return withDatabase((db) => writeEntry(db, write.entry));
   const { id } = session.walk;
   return inTransaction(async (db) => {
-    await writeCheckpoint(db, id, write.checkpoint, write.points);
+    await putCheckpoint(db, id, write.checkpoint, write.points);
     const phase = phaseOf(journal.state);
     if (phase !== 'finished') return writeLiveState(db, id, phase);
     // The tail is stored too, and stored again if a late fix changes it.

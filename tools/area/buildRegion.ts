@@ -2,7 +2,13 @@ import { createHash } from 'node:crypto';
 
 import type { ListedFile, ListedPackage, Region } from '../../src/core/area/catalog';
 import { pointsOf, ringsHold } from '../../src/core/area/coverage';
-import { cellAt, cellBbox, cellKey, cellOfKey, cellOfTile } from '../../src/core/area/grid';
+import {
+  cellHolding,
+  bboxOfCell,
+  keyOfCell,
+  cellOfKey,
+  cellOfTile,
+} from '../../src/core/area/grid';
 import type { HeightAt } from '../../src/core/area/heights';
 import { MAX_FILE_BYTES } from '../../src/core/area/package';
 import { bboxOf } from '../../src/core/geo/bounds';
@@ -70,9 +76,9 @@ export function buildRegion(sources: RegionSources, report: (step: string) => vo
 
   report('Cutting map tiles');
   const { detail, overview } = buildTiles(extract, heightAt);
-  const tiles = groupBy(detail, ({ z, x, y }) => cellKey(cellOfTile(z, x, y)));
+  const tiles = groupBy(detail, ({ z, x, y }) => keyOfCell(cellOfTile(z, x, y)));
   const covered = placesOf(extract).filter((place) => ringsHold(coverage, place));
-  const places = groupBy(covered, (place) => cellKey(cellAt(place)));
+  const places = groupBy(covered, (place) => keyOfCell(cellHolding(place)));
 
   report(`Packing ${graphs.size} packages`);
   const packages = [...graphs.keys()].sort().map((key): ListedPackage => {
@@ -80,9 +86,9 @@ export function buildRegion(sources: RegionSources, report: (step: string) => vo
     const contents = { cell, graph: graphs.get(key)!, tiles: tiles.get(key) ?? [], heightAt };
     return {
       ...cell,
-      bbox: cellBbox(cell),
+      bbox: bboxOfCell(cell),
       ...add(key, writePackage(contents)),
-      coverage: clipRings(coverage, cellBbox(cell)),
+      coverage: clipRings(coverage, bboxOfCell(cell)),
       places: places.get(key)?.slice(0, PLACES_IN_A_CELL) ?? [],
     };
   });

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { BUNDLED_AREA } from '../../src/core/area/bundled';
-import { INDEX_FILE, type ListedFile, readIndex, type Region } from '../../src/core/area/catalog';
+import { INDEX_FILE, type ListedFile, readCatalog, type Region } from '../../src/core/area/catalog';
 import { choosePackages, regionsWithin } from '../../src/core/area/coverage';
 import { type AreaPackage, openPackage } from '../../src/core/area/package';
 import type { Bbox } from '../../src/core/model';
@@ -29,7 +29,7 @@ async function readPackage(file: string, { sha256 }: ListedFile): Promise<AreaPa
 export async function readAreaFolder(folder?: string): Promise<AreaFolder> {
   const root = folder ?? BUNDLED_FOLDER;
   const index = join(root, INDEX_FILE);
-  const all = await explained(`read ${index}`, readFile(index, 'utf8').then(readIndex));
+  const all = await explained(`read ${index}`, readFile(index, 'utf8').then(readCatalog));
   const regions = folder === undefined ? regionsWithin(all, BUNDLED_AREA.bbox) : all;
   const opened = new Map<ListedFile, Promise<AreaPackage>>();
   const open = (listed: ListedFile) => {

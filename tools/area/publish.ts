@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { INDEX_FILE, MAX_INDEX_BYTES, readIndex, type Region } from '../../src/core/area/catalog';
+import { INDEX_FILE, MAX_INDEX_BYTES, readCatalog, type Region } from '../../src/core/area/catalog';
 import { FORMAT_VERSION } from '../../src/core/area/package';
 import { Refusal } from '../../src/core/refusal';
 import type { BuiltRegion } from './buildRegion';
@@ -12,7 +12,7 @@ const NOTICE_FILE = 'LICENSE.txt';
 /** The regions that an output folder already holds. */
 export async function regionsAt(folder: string): Promise<Region[]> {
   const index = join(folder, INDEX_FILE);
-  return existsSync(index) ? readIndex(await readFile(index, 'utf8')) : [];
+  return existsSync(index) ? readCatalog(await readFile(index, 'utf8')) : [];
 }
 
 function noticeOf({ name, attribution }: Region): string {

@@ -4,7 +4,7 @@ import { inflateSync } from 'fflate';
 import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { cellAt } from '../../src/core/area/grid';
+import { cellHolding } from '../../src/core/area/grid';
 import { firstHeightOf } from '../../src/core/area/heights';
 import { bboxAround } from '../../src/core/geo/bounds';
 import { readAreaFolder } from '../area/folder';
@@ -44,7 +44,7 @@ test('a town on a seam becomes a package for each cell, with paths, tiles and te
     { name: 'Gridley', ...TOWN },
   ]);
   expect(packages.map(({ cell }) => cell)).toEqual(
-    [-0.003, 0.003].map((east) => cellAt({ ...TOWN, lon: TOWN.lon + east })),
+    [-0.003, 0.003].map((east) => cellHolding({ ...TOWN, lon: TOWN.lon + east })),
   );
   for (const { cell, graphBytes, tile } of packages) {
     expect(graphBytes().length).toBeGreaterThan(1000);

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import * as v from 'valibot';
 
 import { hasData } from '../../src/core/area/coverage';
-import { cellKey } from '../../src/core/area/grid';
+import { keyOfCell } from '../../src/core/area/grid';
 import { bboxAround } from '../../src/core/geo/bounds';
 import { joinGraphs, type Network } from '../../src/core/graph/network';
 import type { LatLon, Target } from '../../src/core/model';
@@ -74,7 +74,7 @@ function networkLoader(folder: AreaFolder): (request: LoopRequest) => Promise<Ne
   const joined = new Map<string, { graphs: Uint8Array[]; network: Network }>();
   return async ({ start, target }) => {
     const packages = await folder.packagesTouching(bboxAround(start, searchRadiusM(target)));
-    const key = packages.map(({ cell }) => cellKey(cell)).join();
+    const key = packages.map(({ cell }) => keyOfCell(cell)).join();
     const graphs = packages.map((one) => one.graphBytes());
     const known = joined.get(key);
     if (known?.graphs.every(({ buffer }, i) => buffer === graphs[i]!.buffer)) return known.network;

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import index from '../../../areas/index.json';
 import { Refusal } from '../refusal';
-import { filesOf, MAX_INDEX_BYTES, readIndex } from './catalog';
+import { filesOf, MAX_INDEX_BYTES, readCatalog } from './catalog';
 import { choosePackages } from './coverage';
 import { quoteArea, startingPoint } from './quote';
 
 const text = JSON.stringify(index);
 
 test('an index is read, also after an editor gave it a byte order mark', () => {
-  expect(readIndex(`\uFEFF${text}\r\n`)).toEqual(index.regions);
+  expect(readCatalog(`\uFEFF${text}\r\n`)).toEqual(index.regions);
 });
 
 test('a file that two regions list counts once', () => {
@@ -29,7 +29,7 @@ test.each([
   ['overview.sizeBytes', text.replace(/"sizeBytes":\d+/, '"sizeBytes":9e9')],
   ['overview.sha256', text.replace('"sha256":"', '"sha256":"../')],
 ])('refuses with "%s"', (cause, input) => {
-  expect(() => readIndex(input)).toThrow(cause);
+  expect(() => readCatalog(input)).toThrow(cause);
 });
 
 test('an index with any one value replaced is refused, or is safe to use', () => {
@@ -50,7 +50,7 @@ test('an index with any one value replaced is refused, or is safe to use', () =>
         parent[key] = value;
         let regions;
         try {
-          regions = readIndex(JSON.stringify(copy));
+          regions = readCatalog(JSON.stringify(copy));
         } catch (error) {
           outcomes.add('refused');
           return error instanceof Refusal;

@@ -60,7 +60,7 @@ export function regionsOf(index: unknown): Region[] {
 }
 
 /** Reads a host's index. */
-export function readIndex(text: string): Region[] {
+export function readCatalog(text: string): Region[] {
   if (text.length > MAX_INDEX_BYTES) throw new Refusal('The list of areas is too large to read.');
   const json = v.safeParse(v.pipe(v.string(), v.trim(), v.parseJson()), text);
   if (!json.success) throw new Refusal('The list of areas is damaged: it is not JSON.');

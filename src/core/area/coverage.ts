@@ -2,7 +2,7 @@ import pointInPolygon from 'point-in-polygon';
 import { bboxesMeet } from '../geo/bounds';
 import type { Bbox, LatLon } from '../model';
 import type { ListedPackage, Region, Ring } from './catalog';
-import { cellKey } from './grid';
+import { keyOfCell } from './grid';
 
 export function ringsHold(rings: readonly Ring[], { lat, lon }: LatLon): boolean {
   return rings.some((ring) => pointInPolygon([lon, lat], ring));
@@ -67,8 +67,8 @@ export function choosePackages(regions: readonly Region[], bbox: Bbox): ListedPa
     const home = ringsHold(region.coverage, centreOf(bbox)) ? 1 : 0;
     for (const listed of region.packages) {
       const rank = home + extentOf(listed.coverage);
-      if (rank >= (best.get(cellKey(listed))?.rank ?? 0))
-        best.set(cellKey(listed), { listed, rank });
+      if (rank >= (best.get(keyOfCell(listed))?.rank ?? 0))
+        best.set(keyOfCell(listed), { listed, rank });
     }
   }
   return [...best.values()].map(({ listed }) => listed).sort((a, b) => a.y - b.y || a.x - b.x);

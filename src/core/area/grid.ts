@@ -32,12 +32,12 @@ function onGrid(value: number): number {
   return Math.min(CELLS_ACROSS - 1, Math.max(0, Math.floor(value)));
 }
 
-export function cellAt(point: LatLon): Cell {
+export function cellHolding(point: LatLon): Cell {
   const { x, y } = gridPoint(point);
   return { x: onGrid(x), y: onGrid(y) };
 }
 
-export function cellBbox({ x, y }: Cell): Bbox {
+export function bboxOfCell({ x, y }: Cell): Bbox {
   const northWest = positionOf({ x, y });
   const southEast = positionOf({ x: x + 1, y: y + 1 });
   return [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
@@ -45,8 +45,8 @@ export function cellBbox({ x, y }: Cell): Bbox {
 
 /** Row by row from the north-west. */
 export function cellsTouching([west, south, east, north]: Bbox): Cell[] {
-  const first = cellAt({ lat: north, lon: west });
-  const last = cellAt({ lat: south, lon: east });
+  const first = cellHolding({ lat: north, lon: west });
+  const last = cellHolding({ lat: south, lon: east });
   const cells: Cell[] = [];
   for (let y = first.y; y <= last.y; y++)
     for (let x = first.x; x <= last.x; x++) cells.push({ x, y });
@@ -58,7 +58,7 @@ export function cellOfTile(z: number, x: number, y: number): Cell {
   return { x: x >> (z - CELL_ZOOM), y: y >> (z - CELL_ZOOM) };
 }
 
-export function cellKey({ x, y }: Cell): string {
+export function keyOfCell({ x, y }: Cell): string {
   return `${x}-${y}`;
 }
 

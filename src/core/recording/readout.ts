@@ -12,7 +12,7 @@ import { latest, unsettledPoints } from './timeline';
 import { track, type Tracker } from './tracker';
 
 export type Status = 'searching' | 'walking' | 'autoPaused' | 'paused' | 'noSignal' | 'finished';
-export type GpsQuality = 'good' | 'fair' | 'poor' | 'none';
+export type Reception = 'good' | 'fair' | 'poor' | 'none';
 
 interface Figures {
   distanceM: number;
@@ -35,7 +35,7 @@ export interface Readout extends Figures {
   eleM: number | null;
   steps: number | null;
   cadence: number | null;
-  gps: GpsQuality;
+  gps: Reception;
   /** Of any fix, even one too poor to use. */
   lastFixT: number | null;
   walker: { at: LatLon; accuracyM: number; headingDeg?: number } | null;
@@ -86,7 +86,7 @@ function statusOf(state: Recording, tracker: Tracker, nowT: number): Status {
   return isPaused ? 'autoPaused' : 'walking';
 }
 
-function qualityOf({ heard }: Recording, nowT: number): GpsQuality {
+function qualityOf({ heard }: Recording, nowT: number): Reception {
   if (!heard || nowT - heard.t > SIGNAL_LOST_MS) return 'none';
   if (!(heard.accuracyM > 0 && heard.accuracyM <= WORST_ACCURACY_M)) return 'poor';
   return heard.accuracyM <= GOOD_ACCURACY_M ? 'good' : 'fair';

@@ -1,7 +1,7 @@
 import { keepAsRoute, suggestRouteName } from '@state/history';
 import { attempt, notify } from '@state/notices';
 import { ActionButton } from '@ui/ActionButton';
-import { NameDialog } from '@ui/NameDialog';
+import { NamePrompt } from '@ui/NamePrompt';
 import { type ReactElement, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -27,7 +27,7 @@ export function SaveAsRouteButton(props: {
       >
         Save as route
       </ActionButton>
-      <NameDialog
+      <NamePrompt
         visible={suggestion !== undefined}
         title="Save as route"
         initialName={suggestion ?? ''}

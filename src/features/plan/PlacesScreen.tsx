@@ -11,7 +11,7 @@ import { EmptyState } from '@ui/EmptyState';
 import { GlyphButton } from '@ui/GlyphButton';
 import { ListRow } from '@ui/ListRow';
 import { Loaded } from '@ui/Loaded';
-import { NameDialog } from '@ui/NameDialog';
+import { NamePrompt } from '@ui/NamePrompt';
 import { Page } from '@ui/Page';
 
 const openPlan = (): void => router.dismissTo('/');
@@ -64,7 +64,7 @@ export function PlacesScreen(): ReactElement {
         {(places) => (places.length > 0 ? places.map(row) : empty)}
       </Loaded>
       {asked?.to === 'rename' && (
-        <NameDialog
+        <NamePrompt
           visible
           title="Rename place"
           initialName={asked.place.name}

@@ -19,7 +19,7 @@ import {
 import { ConfirmDialog } from '@ui/ConfirmDialog';
 import { FloatingCard } from '@ui/FloatingCard';
 import { MapRail, RoundButton } from '@ui/MapRail';
-import { NameDialog } from '@ui/NameDialog';
+import { NamePrompt } from '@ui/NamePrompt';
 import { TOUCH } from '@ui/theme';
 
 import { OutsideAreas } from './OutsideAreas';
@@ -114,7 +114,7 @@ export function PlanScreen(): ReactElement {
       {dialog === 'start' && (
         <StartDialog places={places} onChoose={choose} onLocate={locate} onDismiss={closeDialog} />
       )}
-      <NameDialog
+      <NamePrompt
         visible={dialog === 'name'}
         title="Save this place"
         initialName=""

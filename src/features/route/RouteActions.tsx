@@ -8,7 +8,7 @@ import { useStartWalk } from '@features/walk/useStartWalk';
 import { attempt, notify } from '@state/notices';
 import { renameRoute, saveRoute } from '@state/routes';
 import { ActionButton } from '@ui/ActionButton';
-import { NameDialog } from '@ui/NameDialog';
+import { NamePrompt } from '@ui/NamePrompt';
 import { TOUCH, usePalette } from '@ui/theme';
 
 interface SideActionProps {
@@ -71,7 +71,7 @@ export function RouteActions({ route, saved }: { route: Route; saved: boolean })
         Start
       </ActionButton>
 
-      <NameDialog
+      <NamePrompt
         visible={asking === 'name'}
         title={saved ? 'Rename route' : 'Save route'}
         initialName={route.name}

@@ -6,7 +6,7 @@ import type { Route, Stop, Units } from '@core/model';
 import { whereFrom } from '@core/route/naming';
 import { attempt } from '@state/notices';
 import { moveStop, removeStop, renameStop } from '@state/stops';
-import { NameDialog } from '@ui/NameDialog';
+import { NamePrompt } from '@ui/NamePrompt';
 import { TOUCH } from '@ui/theme';
 
 import { StopRow } from './StopRow';
@@ -51,7 +51,7 @@ export function StopList({ route, units }: { route: Route; units: Units }): Reac
         ))}
       </View>
       {renaming && (
-        <NameDialog
+        <NamePrompt
           visible
           title="Name this stop"
           initialName={renaming.label}

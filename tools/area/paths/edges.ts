@@ -1,4 +1,4 @@
-import { cellAt, cellKey } from '../../../src/core/area/grid';
+import { cellHolding, keyOfCell } from '../../../src/core/area/grid';
 import { indexSpans } from './lineIndex';
 import { areParallel, middleOf, otherEnd, type Segment, type Vertex } from './segments';
 
@@ -15,7 +15,7 @@ const MAX_EDGE_M = 250;
 const BESIDE_M = 20;
 const LEAST_BESIDE_M = 5;
 
-export const cellOf = (segment: Segment): string => cellKey(cellAt(middleOf(segment)));
+export const cellOf = (segment: Segment): string => keyOfCell(cellHolding(middleOf(segment)));
 
 export function joinIntoEdges(segments: Segment[]): Edge[] {
   const left = new Set(segments);

@@ -3,13 +3,13 @@ import type { Feature } from 'geojson';
 import * as pbf from 'pbf';
 
 import { ringsHold } from '../../../src/core/area/coverage';
-import { cellAt, positionOf } from '../../../src/core/area/grid';
+import { cellHolding, positionOf } from '../../../src/core/area/grid';
 import type { HeightAt } from '../../../src/core/area/heights';
 import { METRES_PER_DEGREE, shifted } from '../../../src/core/geo/measure';
 import type { Extract, OsmPolygon, OsmWay, Position, Tags } from '../osm';
 import { buildTiles } from './buildTiles';
 
-const CELL = cellAt({ lat: 51.56, lon: -0.16 });
+const CELL = cellHolding({ lat: 51.56, lon: -0.16 });
 /** Well inside one tile of each zoom. */
 const ORIGIN = positionOf({ x: CELL.x + 0.3, y: CELL.y + 0.45 });
 const NO_TERRAIN: HeightAt = () => null;

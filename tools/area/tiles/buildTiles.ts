@@ -1,7 +1,7 @@
 import {
   type Cell,
   CELL_ZOOM,
-  cellKey,
+  keyOfCell,
   cellsTouching,
   positionOf,
 } from '../../../src/core/area/grid';
@@ -9,7 +9,7 @@ import type { HeightAt } from '../../../src/core/area/heights';
 import { bboxOf } from '../../../src/core/geo/bounds';
 import { TILE_ZOOMS } from '../../../src/core/map/tileSchema';
 import type { Extract } from '../osm';
-import { contourFeatures } from './contours';
+import { contourLines } from './contours';
 import { cutTiles, type Tile, type TileAddress } from './cut';
 import { sampleGrid } from './heightGrid';
 import { lineFeatures } from './lines';
@@ -26,7 +26,7 @@ function cellsWithWays({ ways }: Extract): Cell[] {
     const points = coords.map(([lon, lat]) => ({ lat, lon }));
     for (let i = 1; i < points.length; i++) {
       const touched = cellsTouching(bboxOf(points.slice(i - 1, i + 1)));
-      for (const cell of touched) cells.set(cellKey(cell), cell);
+      for (const cell of touched) cells.set(keyOfCell(cell), cell);
     }
   }
   return [...cells.values()].sort((a, b) => a.y - b.y || a.x - b.x);
@@ -64,7 +64,7 @@ export function buildTiles(
     ...seaFeatures(extract, bboxOf(corners)),
     ...surfaceFeatures(extract.polygons),
     ...grids.flatMap(reliefFeatures),
-    ...contourFeatures(grids),
+    ...contourLines(grids),
     ...lineFeatures(extract.ways),
     ...pointFeatures(extract, heightAt),
   ];

@@ -27,7 +27,7 @@ function realRuns(ring: number[][], heights: Float32Array): number[][][] {
   return runs;
 }
 
-export function contourFeatures(grids: readonly HeightGrid[]): MapFeature[] {
+export function contourLines(grids: readonly HeightGrid[]): MapFeature[] {
   const relief = grids.reduce((most, { low, high }) => Math.max(most, high - low), 0);
   const interval = INTERVALS_M.find((metres) => relief / metres <= MOST_LEVELS) ?? 100;
 

@@ -2,7 +2,13 @@ import { GeoJSONVT } from '@maplibre/geojson-vt';
 import { fromGeojsonVt, type Feature as CutFeature } from '@maplibre/vt-pbf';
 import Flatbush from 'flatbush';
 
-import { CELL_ZOOM, cellKey, cellOfKey, cellOfTile, positionOf } from '../../../src/core/area/grid';
+import {
+  CELL_ZOOM,
+  keyOfCell,
+  cellOfKey,
+  cellOfTile,
+  positionOf,
+} from '../../../src/core/area/grid';
 import { bboxOf } from '../../../src/core/geo/bounds';
 import { TILE_ZOOMS } from '../../../src/core/map/tileSchema';
 import type { Bbox } from '../../../src/core/model';
@@ -44,7 +50,7 @@ function encode(
   const alike = new Map<string, CutFeature>();
   for (const { id, type, geometry } of cut.sort((a, b) => Number(a.id) - Number(b.id))) {
     const { layer, fromZoom, onlyIn, properties } = features[Number(id)]!;
-    if (z < fromZoom || (onlyIn && cellKey(onlyIn) !== cellKey(cellOfTile(z, x, y)))) continue;
+    if (z < fromZoom || (onlyIn && keyOfCell(onlyIn) !== keyOfCell(cellOfTile(z, x, y)))) continue;
     const shown = isDetail || type === POINT ? properties : { ...properties, name: undefined };
     const json = JSON.stringify(shown);
     const key = layer === 'land' ? String(id) : layer + json;
@@ -94,7 +100,7 @@ export function cutTiles(features: readonly MapFeature[], addresses: TileAddress
   const bounds = new Flatbush(features.length);
   for (const feature of features) bounds.add(...boundsOf(feature));
   bounds.finish();
-  const byCell = groupBy(addresses, ({ z, x, y }) => cellKey(cellOfTile(z, x, y)));
+  const byCell = groupBy(addresses, ({ z, x, y }) => keyOfCell(cellOfTile(z, x, y)));
   return [...byCell].flatMap(([key, inCell]) => {
     const { x, y } = cellOfKey(key);
     const corners = [-MARGIN, 1 + MARGIN].map((by) => positionOf({ x: x + by, y: y + by }));

@@ -5,7 +5,7 @@ import { CancelOrSave } from './CancelOrSave';
 import { Field } from './Field';
 import { Prompt } from './Prompt';
 
-interface NameDialogProps {
+interface NamePromptProps {
   visible: boolean;
   title: string;
   initialName: string;
@@ -14,11 +14,11 @@ interface NameDialogProps {
   onDismiss: () => void;
 }
 
-export function NameDialog(props: NameDialogProps): ReactElement | null {
-  return props.visible ? <OpenNameDialog {...props} /> : null;
+export function NamePrompt(props: NamePromptProps): ReactElement | null {
+  return props.visible ? <OpenNamePrompt {...props} /> : null;
 }
 
-function OpenNameDialog({ initialName, onSave, ...frame }: NameDialogProps): ReactElement {
+function OpenNamePrompt({ initialName, onSave, ...frame }: NamePromptProps): ReactElement {
   const [text, setText] = useState(initialName);
   const [problem, setProblem] = useState<string>();
   const saving = useRef(false);
