@@ -1,3 +1,4 @@
+import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 import { FONT } from './fonts';
 import { PALETTES, type Palette } from './palette';
@@ -72,6 +73,10 @@ export const THEMES = {
   light: materialTheme(MD3LightTheme, PALETTES.light, PALETTES.dark),
   dark: materialTheme(MD3DarkTheme, PALETTES.dark, PALETTES.light),
 };
+
+export function useSystemTheme(): MD3Theme {
+  return useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+}
 
 export function usePalette(): Palette {
   return useTheme().dark ? PALETTES.dark : PALETTES.light;

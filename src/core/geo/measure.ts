@@ -9,12 +9,12 @@ export function metresPerDegreeEast(lat: number): number {
 }
 
 /** The same longitude, from -180 to 180. */
-function wrapped(lon: number): number {
+export function wrappedLon(lon: number): number {
   return lon - 360 * Math.round(lon / 360);
 }
 
 function eastM(from: LatLon, to: LatLon): number {
-  return wrapped(to.lon - from.lon) * metresPerDegreeEast((from.lat + to.lat) / 2);
+  return wrappedLon(to.lon - from.lon) * metresPerDegreeEast((from.lat + to.lat) / 2);
 }
 
 /** Treats the ground between the two points as flat, which is exact enough at walking scale. */
@@ -40,6 +40,6 @@ export function shifted(from: LatLon, east: number, north: number): LatLon {
 export function between(from: LatLon, to: LatLon, share: number): LatLon {
   return {
     lat: from.lat + (to.lat - from.lat) * share,
-    lon: wrapped(from.lon + wrapped(to.lon - from.lon) * share),
+    lon: wrappedLon(from.lon + wrappedLon(to.lon - from.lon) * share),
   };
 }

@@ -1,3 +1,4 @@
+import { bounded } from '../bounded';
 import { metresPerDegreeEast } from '../geo/measure';
 import type { LatLon } from '../model';
 import type { MapCamera, MapPadding } from './scene';
@@ -32,13 +33,10 @@ const FIT_MARGIN_DP = 30;
 const FOOTER_DP = 14;
 const LEAST_ROOM_DP = 48;
 
-const clamp = (value: number, least: number, most: number): number =>
-  Math.min(most, Math.max(least, value));
-
 /** Web mercator, in dp from the world's north-west corner. */
 export function worldPixel({ lat, lon }: LatLon, zoom: number): Pixel {
   const world = WORLD_DP * 2 ** zoom;
-  const north = Math.asinh(Math.tan((clamp(lat, -MAX_LAT, MAX_LAT) * Math.PI) / 180));
+  const north = Math.asinh(Math.tan((bounded(lat, -MAX_LAT, MAX_LAT) * Math.PI) / 180));
   return { x: (lon / 360 + 0.5) * world, y: (0.5 - north / (2 * Math.PI)) * world };
 }
 
@@ -65,7 +63,7 @@ export function metresPerDp({ centre, zoom }: View): number {
 
 /** The view in which `at` lies under `pixel`. */
 export function viewPlacing(at: LatLon, pixel: Pixel, wantedZoom: number, size: Size): View {
-  const zoom = clamp(wantedZoom, MIN_ZOOM, MAX_ZOOM);
+  const zoom = bounded(wantedZoom, MIN_ZOOM, MAX_ZOOM);
   const mirrored = { x: size.width - pixel.x, y: size.height - pixel.y };
   return { centre: placeAt(mirrored, { centre: at, zoom }, size), zoom };
 }

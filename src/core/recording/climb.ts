@@ -3,7 +3,7 @@
  * and more on level ground, so they are filtered, and a rise counts only once it is taller than
  * that wander. Then all of it counts, from its foot.
  */
-import { clamp } from './sample';
+import { bounded } from '../bounded';
 
 interface Altimeter {
   t: number;
@@ -104,7 +104,7 @@ export function addFootfall(climb: Climb, { t, movedM, terrainM, altitudeM }: Fo
     const readM = altimeter.levelM - climb.offsetM;
     if (climb.heightM === null) return restartAt(climb, readM);
     const mostM = STEEPEST * movedM;
-    const heightM = clamp(readM, climb.heightM - mostM, climb.heightM + mostM);
+    const heightM = bounded(readM, climb.heightM - mostM, climb.heightM + mostM);
     moveTo(climb, heightM, altimeter.leastRiseM);
   }
   climb.onTerrain = terrainM !== null;

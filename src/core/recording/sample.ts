@@ -21,10 +21,6 @@ export function secondsBetween(a: { t: number }, b: { t: number }): number {
   return (b.t - a.t) / 1000;
 }
 
-export function clamp(value: number, low: number, high: number): number {
-  return value < low ? low : value > high ? high : value;
-}
-
 /** The mean of `count` fixes, from the mean of all but the last. Speed and height are the last's. */
 export function merged(earlier: Sample, last: Sample, count: number): Sample {
   return {

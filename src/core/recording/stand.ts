@@ -2,6 +2,7 @@
  * A standing walker, watched for setting off. The screen is told at the first stir. The record
  * waits until the receiver's wander is ruled out, and then goes back to the first step.
  */
+import { bounded } from '../bounded';
 import {
   countOlder,
   doubtOf,
@@ -15,7 +16,7 @@ import {
   type Stand,
   stride,
 } from './legs';
-import { apartM, clamp, secondsBetween } from './sample';
+import { apartM, secondsBetween } from './sample';
 import type { Estimate } from './smoother';
 import {
   briskness,
@@ -119,7 +120,7 @@ function leave(motion: Motion, stand: Stand, line: Estimate[], legs: Leg[]): voi
   const offsetM = apartM(stoodAt, setOff);
   const leftT = setOff.t - (isDrift ? 0 : Math.round((1000 * offsetM) / mps));
   const wasPause = leftT - stand.sinceT >= PAUSE_AFTER_S * 1000;
-  const fromT = wasPause ? clamp(leftT, motion.from.t, last.t - 1) : motion.from.t;
+  const fromT = wasPause ? bounded(leftT, motion.from.t, last.t - 1) : motion.from.t;
   const place = wasPause || motion.hasWalked ? stoodAt : line[1]!;
 
   const stood = queue.findIndex((sample) => sample.t > fromT);
@@ -128,7 +129,7 @@ function leave(motion: Motion, stand: Stand, line: Estimate[], legs: Leg[]): voi
   legs.push(legTo(fromT, place, queue[Math.max(0, stood - 1)]!, 'stand'));
 
   // Rejoining the line at a slant, further on, keeps the drift from being added to the distance.
-  let rejoin = wasPause ? clamp(first, stood, queue.length - 1) : stood;
+  let rejoin = wasPause ? bounded(first, stood, queue.length - 1) : stood;
   while (wasPause && rejoin < queue.length - 1 && apartM(setOff, line[rejoin + 1]!) < 2 * offsetM)
     rejoin++;
   const ahead = line[rejoin + 1]!;

@@ -2,7 +2,8 @@
  * Telling standing from walking, on the smoothed line. These tests decide only when the walker
  * stopped and set off. They never move a point, so they take nothing from a walk's length.
  */
-import { apartM, clamp, secondsBetween, type Timed } from './sample';
+import { bounded } from '../bounded';
+import { apartM, secondsBetween, type Timed } from './sample';
 
 export const PAUSE_BELOW_MPS = 0.3;
 export const PAUSE_AFTER_S = 10;
@@ -45,7 +46,7 @@ function lastRun(line: readonly Timed[], first: number, mps: number, sign: 1 | -
 
 /** Where a walker who may be stopping slowed down; the line's last point if they have not. */
 export function slowedAt(line: readonly Timed[], paceMps: number): number {
-  return lastRun(line, 0, clamp(paceMps / 2, PAUSE_BELOW_MPS, RESUME_ABOVE_MPS), -1).index;
+  return lastRun(line, 0, bounded(paceMps / 2, PAUSE_BELOW_MPS, RESUME_ABOVE_MPS), -1).index;
 }
 
 export function setOffAt(line: readonly Timed[], paceMps: number): number {

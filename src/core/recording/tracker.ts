@@ -1,5 +1,5 @@
 /** The walk as a function of its events in order of time: gate, samples, legs, then the ledger. */
-import { shifted } from '../geo/measure';
+import { shifted, wrappedLon } from '../geo/measure';
 import type { LatLon, TrackPoint } from '../model';
 import { flattener } from '../track/plane';
 import type { Command, Fix, HeightAt, TrackEvent } from './events';
@@ -161,7 +161,7 @@ function flush(work: Work): void {
 function enter({ tracker, heightAt, points }: Work, origin: LatLon, legs: Leg[]): void {
   for (const leg of legs) {
     const at = shifted(origin, leg.x, leg.y);
-    at.lon -= 360 * Math.round(at.lon / 360);
+    at.lon = wrappedLon(at.lon);
     addLeg(tracker.ledger, leg, at, heightAt, points);
   }
 }

@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, metresPerDegreeEast } from '../geo/measure';
+import { METRES_PER_DEGREE, metresPerDegreeEast, wrappedLon } from '../geo/measure';
 import type { LatLon } from '../model';
 
 /** Metres east and north of an origin. */
@@ -13,7 +13,7 @@ export function flattener(origin: LatLon): (point: LatLon) => Xy {
   return ({ lat, lon }) => {
     const turn = lon - origin.lon;
     return {
-      x: (turn - 360 * Math.round(turn / 360)) * eastScale,
+      x: wrappedLon(turn) * eastScale,
       y: (lat - origin.lat) * METRES_PER_DEGREE,
     };
   };

@@ -1,9 +1,9 @@
 import { reportCrash } from '@lib/crashReports';
 import { ActionButton } from '@ui/ActionButton';
-import { THEMES } from '@ui/theme';
+import { useSystemTheme } from '@ui/theme';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useColorScheme } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Text, ThemeProvider } from 'react-native-paper';
 
 /**
@@ -11,7 +11,7 @@ import { Text, ThemeProvider } from 'react-native-paper';
  * providers are gone. Recording lives outside React and carries on.
  */
 export function ScreenCrash({ error, retry }: ErrorBoundaryProps): ReactElement {
-  const theme = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const theme = useSystemTheme();
   useEffect(() => reportCrash(error), [error]);
   return (
     <ThemeProvider theme={theme}>

@@ -4,12 +4,12 @@ import { launch, type LeftOff } from '@state/launch';
 import { ActionButton } from '@ui/ActionButton';
 import { EmptyState } from '@ui/EmptyState';
 import { FONT_FILES } from '@ui/fonts';
-import { THEMES } from '@ui/theme';
+import { useSystemTheme } from '@ui/theme';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useState, type ComponentProps, type ReactElement } from 'react';
-import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { NoticeBar } from './NoticeBar';
@@ -33,7 +33,7 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
 
 /** Themes the app, and holds the splash screen until the fonts and the stored data are ready. */
 export function AppShell(): ReactElement | null {
-  const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  const theme = useSystemTheme();
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...MaterialCommunityIcons.font });
   const [outcome, setOutcome] = useState<{ leftOff: LeftOff } | { failure: string }>();
   const open = useCallback(() => {
